@@ -23,6 +23,17 @@ export type Ripeness = 'green' | 'turning' | 'ripe';
 /** `blemish` stands for every fault whose kind the engine cannot tell apart. */
 export type DefectType = 'rot' | 'mould' | 'spot' | 'scar' | 'bruise' | 'foreign_matter' | 'blemish';
 
+/** The tint of each type on the marked photos, for a legend. No produce has these colours. */
+export const DEFECT_COLOURS: Record<DefectType, string> = {
+  rot: '#ff1f8f',
+  mould: '#00c2ff',
+  spot: '#8a5cff',
+  scar: '#2f6bff',
+  bruise: '#00d9b0',
+  foreign_matter: '#00d9b0',
+  blemish: '#b03cff',
+};
+
 export type UnusableReason = 'unreadable' | 'no_produce' | 'blurred' | 'too_dark' | 'duplicate';
 
 /** Two points a known distance apart, in pixels of the upright photo at its own size. */

@@ -1,0 +1,90 @@
+import { fitWithin, openPicture, type Picture, type Point } from './picture.ts';
+import type { CutOut } from './skin/cut-out.ts';
+import type { SkinMap } from './skin/inspect.ts';
+import { clamp } from './statistics.ts';
+import { DEFECT_COLOURS } from './types.ts';
+
+export interface MarkedPiece {
+  outline: readonly Point[];
+  cutOut: CutOut;
+  skin: SkinMap;
+}
+
+/** Small photos are enlarged first, so that their lines are as crisp as anyone's. */
+const LEAST_SIDE_PX = 900;
+const MOST_SIDE_PX = 1600;
+const TINT_OPACITY = 0.38;
+const JPEG_QUALITY = 86;
+
+/** The photo as a JPEG, with each piece outlined and its defects tinted. */
+export async function drawMarks(photo: Picture, pieces: readonly MarkedPiece[]): Promise<Uint8Array> {
+  const photoSidePx = Math.max(photo.width, photo.height);
+  const sidePx = clamp(photoSidePx, LEAST_SIDE_PX, MOST_SIDE_PX);
+  const canvas = await fitWithin(photo, sidePx);
+  const zoom = sidePx / photoSidePx;
+  const linePx = sidePx / 640;
+  for (const piece of pieces) tintDefects(canvas, piece, zoom, linePx);
+  for (const { outline } of pieces) {
+    const path = outline.map(({ x, y }) => ({ x: x * zoom, y: y * zoom }));
+    // A faint dark halo keeps the white line visible on a white sheet.
+    stroke(canvas, path, 2.2 * linePx, [16, 24, 20], 0.4);
+    stroke(canvas, path, linePx, [255, 255, 255], 0.95);
+  }
+  return openPicture(canvas).jpeg({ quality: JPEG_QUALITY, chromaSubsampling: '4:4:4' }).toBuffer();
+}
+
+function tintDefects(canvas: Picture, { cutOut, skin }: MarkedPiece, zoom: number, linePx: number): void {
+  const { fault } = skin;
+  const { origin, width } = cutOut;
+  const scale = cutOut.photoPxPerPx * zoom;
+  const colour = [1, 3, 5].map((at) => Number.parseInt(DEFECT_COLOURS[skin.type].slice(at, at + 2), 16));
+  const firstPx = (cell: number, start: number): number => Math.ceil(start * zoom + (cell + 0.5) * scale - 0.5);
+  for (let cell = 0; cell < fault.length - width - 1; cell++) {
+    const [a, b, c, d] = [fault[cell]!, fault[cell + 1]!, fault[cell + width]!, fault[cell + width + 1]!];
+    if (a <= 0.5 && b <= 0.5 && c <= 0.5 && d <= 0.5) continue;
+    const [column, row] = [cell % width, Math.floor(cell / width)];
+    const slopePerPx = Math.max(1e-4, Math.hypot(b - a + d - c, c - a + d - b) / (2 * scale));
+    for (let y = firstPx(row, origin.y); y < firstPx(row + 1, origin.y); y++) {
+      const down = (y + 0.5 - origin.y * zoom) / scale - 0.5 - row;
+      for (let x = firstPx(column, origin.x); x < firstPx(column + 1, origin.x); x++) {
+        const across = (x + 0.5 - origin.x * zoom) / scale - 0.5 - column;
+        const value = (a + (b - a) * across) * (1 - down) + (c + (d - c) * across) * down;
+        const insidePx = (value - 0.5) / slopePerPx;
+        const border = clamp(linePx + 0.5 - insidePx, 0, 1);
+        blend(canvas, x, y, colour, clamp(insidePx + 0.5, 0, 1) * Math.max(TINT_OPACITY, 0.9 * border));
+      }
+    }
+  }
+}
+
+/** Drawn here because an SVG overlay of this size takes longer than finding the pieces did. */
+function stroke(canvas: Picture, path: readonly Point[], widthPx: number, colour: number[], opacity: number): void {
+  const coverage = new Map<number, number>();
+  const reach = widthPx / 2 + 0.5;
+  for (const [index, from] of path.entries()) {
+    const to = path[(index + 1) % path.length]!;
+    const [dx, dy] = [to.x - from.x, to.y - from.y];
+    const right = Math.min(canvas.width, Math.max(from.x, to.x) + reach);
+    const bottom = Math.max(from.y, to.y) + reach;
+    for (let y = Math.max(0, Math.floor(Math.min(from.y, to.y) - reach)); y < bottom; y++) {
+      for (let x = Math.max(0, Math.floor(Math.min(from.x, to.x) - reach)); x < right; x++) {
+        const [px, py] = [x + 0.5 - from.x, y + 0.5 - from.y];
+        const along = clamp((px * dx + py * dy) / (dx * dx + dy * dy || 1), 0, 1);
+        const cover = reach - Math.sqrt((px - along * dx) ** 2 + (py - along * dy) ** 2);
+        const pixel = y * canvas.width + x;
+        if (cover > 0 && cover > (coverage.get(pixel) ?? 0)) coverage.set(pixel, cover);
+      }
+    }
+  }
+  for (const [pixel, cover] of coverage) {
+    blend(canvas, pixel % canvas.width, Math.floor(pixel / canvas.width), colour, opacity * Math.min(1, cover));
+  }
+}
+
+function blend({ pixels, width, height }: Picture, x: number, y: number, colour: number[], opacity: number): void {
+  if (x < 0 || y < 0 || x >= width || y >= height) return;
+  for (let channel = 0; channel < 3; channel++) {
+    const at = (y * width + x) * 3 + channel;
+    pixels[at] = Math.round(pixels[at]! + opacity * (colour[channel]! - pixels[at]!));
+  }
+}
