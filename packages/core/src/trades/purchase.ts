@@ -41,7 +41,10 @@ export function refusePurchase(lot: SpotOffer, order: Order, nowMs: number): Ref
 }
 
 /** A remainder below the seller's minimum can still be bought, whole. */
-export function smallestPurchase({ minPurchaseThousandths, remainingThousandths }: SpotOffer): bigint {
+export function smallestPurchase({
+  minPurchaseThousandths,
+  remainingThousandths,
+}: Pick<SpotOffer, 'minPurchaseThousandths' | 'remainingThousandths'>): bigint {
   return minPurchaseThousandths !== null && minPurchaseThousandths < remainingThousandths
     ? minPurchaseThousandths
     : remainingThousandths;

@@ -1,0 +1,2 @@
+export { AuctionStanding, BidHistory } from './AuctionStanding.tsx';
+export { BidSheet } from './BidSheet.tsx';

@@ -1,0 +1,2 @@
+export { SignInScreen } from './SignInScreen.tsx';
+export { SignOutButtons } from './SignOutButtons.tsx';

@@ -1,0 +1,2 @@
+export { useCommodities, useCommodity } from './commodities.ts';
+export { SizeClassField } from './SizeClassField.tsx';

@@ -1,0 +1,1 @@
+export { CONSOLE_SCREENS } from './screens';

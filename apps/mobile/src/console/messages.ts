@@ -1,0 +1,40 @@
+import { defineMessages } from '../platform/index.ts';
+
+export const useMessages = defineMessages('console', {
+  queue: { en: 'Identity checks', pt: 'Cadastros para análise' },
+  queueEmpty: { en: 'Nobody is waiting', pt: 'Ninguém na fila' },
+  queueEmptyBody: {
+    en: 'New submissions appear here as they arrive.',
+    pt: 'Novos cadastros aparecem aqui assim que chegam.',
+  },
+  review: { en: 'Review {{name}}', pt: 'Analisar {{name}}' },
+  idPhoto: { en: 'ID photo of {{name}}', pt: 'Documento de {{name}}' },
+  viewLogged: { en: 'Each view of an ID photo is logged.', pt: 'Cada visualização do documento fica registrada.' },
+  tradingName: { en: 'Trading name', pt: 'Nome no mercado' },
+  taxId: { en: 'CPF or CNPJ', pt: 'CPF ou CNPJ' },
+  contact: { en: 'Contact', pt: 'Contato' },
+  roles: { en: 'Trades as', pt: 'Atua como' },
+  buyer: { en: 'Buyer', pt: 'Comprador' },
+  seller: { en: 'Seller', pt: 'Vendedor' },
+  bank: { en: 'Bank', pt: 'Banco' },
+  submitted: { en: 'Submitted', pt: 'Enviado em' },
+  approve: { en: 'Approve', pt: 'Aprovar' },
+  reject: { en: 'Reject', pt: 'Recusar' },
+  note: { en: 'Reason for rejecting', pt: 'Motivo da recusa' },
+  noteHint: {
+    en: 'The applicant reads this. Say what to correct.',
+    pt: 'A pessoa vai ler este texto. Diga o que corrigir.',
+  },
+  confirmReject: { en: 'Reject with this reason', pt: 'Recusar com este motivo' },
+  keepReviewing: { en: 'Back', pt: 'Voltar' },
+  operators: { en: 'Operators', pt: 'Operadores' },
+  team: { en: 'The team', pt: 'Equipe' },
+  since: { en: 'since {{date}}', pt: 'desde {{date}}' },
+  addTitle: { en: 'Add an operator', pt: 'Adicionar operador' },
+  addNote: {
+    en: 'Operators decide identity checks and see every trade. They cannot trade.',
+    pt: 'Operadores analisam cadastros e veem todos os negócios. Eles não podem negociar.',
+  },
+  newContact: { en: 'E-mail or mobile number', pt: 'E-mail ou celular' },
+  add: { en: 'Add operator', pt: 'Adicionar' },
+});

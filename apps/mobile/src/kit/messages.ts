@@ -1,0 +1,19 @@
+import { defineMessages } from '../platform/index.ts';
+
+export const useMessages = defineMessages('kit', {
+  back: { en: 'Back', pt: 'Voltar' },
+  close: { en: 'Close', pt: 'Fechar' },
+  cancel: { en: 'Not now', pt: 'Agora não' },
+  retry: { en: 'Try again', pt: 'Tentar de novo' },
+  loading: { en: 'Loading', pt: 'Carregando' },
+  loadFailed: { en: 'This did not load', pt: 'Não foi possível carregar' },
+  choose: { en: 'Choose', pt: 'Escolher' },
+  search: { en: 'Search', pt: 'Buscar' },
+  clearSearch: { en: 'Clear search', pt: 'Limpar busca' },
+  noMatches: { en: 'Nothing matches. Check the spelling.', pt: 'Nada encontrado. Confira o que digitou.' },
+  ended: { en: 'Ended', pt: 'Encerrado' },
+  stepDone: { en: 'done', pt: 'concluído' },
+  stepCurrent: { en: 'now', pt: 'agora' },
+  stepAhead: { en: 'to come', pt: 'a seguir' },
+  stepStopped: { en: 'stopped here', pt: 'parou aqui' },
+});

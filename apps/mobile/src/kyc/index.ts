@@ -1,0 +1,2 @@
+export { KycReminder } from './KycBanner.tsx';
+export { ProfileScreen } from './ProfileScreen.tsx';

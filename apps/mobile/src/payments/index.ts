@@ -1,0 +1,2 @@
+export { PaymentSheet } from './PaymentSheet.tsx';
+export { PaymentStatus } from './PaymentStatus.tsx';

@@ -1,0 +1,3 @@
+export { SampleAccounts } from './SampleAccounts.tsx';
+export { SamplePhotosButton, SimulateBankButton, TestCards } from './Shortcuts.tsx';
+export { TrialBar } from './TrialBar.tsx';
