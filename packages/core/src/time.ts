@@ -6,3 +6,7 @@ export const DAY_MS = 24 * HOUR_MS;
 export function after(start: Date, ms: number): Date {
   return new Date(start.getTime() + ms);
 }
+
+export function earlier(a: Date, b: Date): Date {
+  return new Date(Math.min(a.getTime(), b.getTime()));
+}

@@ -20,7 +20,8 @@ export function failsWith(error: FieldError): { error: FieldError; abort: true }
   return { error, abort: true };
 }
 
-export const id = z.uuid();
+/** Lower case, as the database writes it, so that ids can be compared as text. */
+export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 export const slug = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/, failsWith('unknown_choice'));
 export const currency = z.enum(CURRENCIES);
@@ -50,7 +51,11 @@ export function line(maxLength: number): z.ZodString {
 }
 
 export const pageQuery = z.object({
-  cursor: z.string().max(200).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .optional()
+    .meta({ description: "The previous page's `nextCursor`." }),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;

@@ -119,6 +119,10 @@ export const REFUSALS = {
     pt: 'Um lote só pode ser publicado uma vez, depois que o laudo chega.',
   }),
   assay_in_progress: plain(409, { en: 'The photos are still being analysed.', pt: 'As fotos ainda estão em análise.' }),
+  too_many_assays: withFigures<{ limit: number }>(429, {
+    en: ({ limit }) => `${limit} of your lots are still being graded. Wait for their reports.`,
+    pt: ({ limit }) => `${limit} lotes seus ainda estão em análise. Aguarde os laudos.`,
+  }),
   report_expired: plain(409, {
     en: 'The quality report has expired. Take new photos.',
     pt: 'O laudo venceu. Tire novas fotos.',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, idParams, timestamp } from '../api/fields.ts';
 import { route } from '../api/route.ts';
+import { LOCALES } from '../locale.ts';
 import { gradeRuleSchema, missedThresholdSchema } from './grade.ts';
 
 export const RIPENESS_STAGES = ['green', 'turning', 'ripe'] as const;
@@ -57,5 +58,13 @@ export const gradingApi = {
     access: 'user',
     params: idParams,
     response: reportSchema,
+  }),
+  getScaleCard: route({
+    method: 'GET',
+    path: '/api/scale-card.pdf',
+    summary: 'The printable card that gives photos a scale, as a PDF',
+    access: 'public',
+    query: z.object({ locale: z.enum(LOCALES).optional() }),
+    response: z.unknown(),
   }),
 };

@@ -28,7 +28,7 @@ export const kycInput = z.object({
     .max(2)
     .overwrite((roles) => [...new Set(roles)]),
   bankAccount: bankAccountInput,
-  idPhotoKey: z.uuid(failsWith('photo_required')),
+  idPhotoKey: z.uuid(failsWith('photo_required')).toLowerCase(),
 });
 export type KycInput = z.output<typeof kycInput>;
 

@@ -1,0 +1,2 @@
+export { openExchange } from './open-exchange.ts';
+export { type RunningServer, type ServerOptions, startServer } from './start-server.ts';

@@ -1,0 +1,31 @@
+import { fileURLToPath } from 'node:url';
+import compress from '@fastify/compress';
+import staticFiles from '@fastify/static';
+import { refuse } from '@horti/core';
+import type { FastifyInstance } from 'fastify';
+import { sendProblem } from '../platform/index.ts';
+
+const WEB_APP_FOLDER = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
+
+/** Paths that are never a screen: the API, photos, and anything that looks like a file. */
+const NOT_A_SCREEN = /^\/(api|media)\b|^[^?]*\./;
+
+/** Files under these carry a hash of their content in their name. */
+const NEVER_CHANGES = /^\/(_expo|assets)\//;
+
+/** The exported web app. Every screen has a URL, and each of them loads the same page. */
+export async function serveWebApp(app: FastifyInstance): Promise<void> {
+  await app.register(async (pages) => {
+    await pages.register(compress);
+    await pages.register(staticFiles, { root: WEB_APP_FOLDER, cacheControl: false, suppressWarning: true });
+    pages.addHook('onSend', async (request, reply) => {
+      const isKept = reply.statusCode === 200 && NEVER_CHANGES.test(request.url);
+      reply.header('cache-control', isKept ? 'public, max-age=31536000, immutable' : 'no-cache');
+    });
+    pages.setNotFoundHandler((request, reply) =>
+      request.method === 'GET' && !NOT_A_SCREEN.test(request.url)
+        ? reply.sendFile('index.html')
+        : sendProblem(reply, refuse('not_found')),
+    );
+  });
+}

@@ -1,0 +1,2 @@
+export { auctions } from './feature.ts';
+export { placeBids } from './place-bids.ts';

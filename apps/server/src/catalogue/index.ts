@@ -1,0 +1,3 @@
+export { findCommodity } from './commodities.ts';
+export { catalogue } from './feature.ts';
+export { isCommodityId, STARTER_CATALOGUE } from './starter-catalogue.ts';

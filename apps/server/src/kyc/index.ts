@@ -1,0 +1,3 @@
+export { kyc } from './feature.ts';
+export { decideKyc } from './review.ts';
+export { submitKyc } from './submit.ts';

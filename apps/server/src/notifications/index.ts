@@ -1,0 +1,2 @@
+export { notifications } from './feature.ts';
+export { type Delivery, notify } from './inbox.ts';

@@ -1,0 +1,3 @@
+export { payments } from './feature.ts';
+export { LocalProvider } from './local-provider.ts';
+export { payTrade } from './pay.ts';

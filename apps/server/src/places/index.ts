@@ -1,0 +1,2 @@
+export { places } from './feature.ts';
+export { nearestTown, searchTowns } from './towns.ts';

@@ -1,0 +1,16 @@
+export * from './actor.ts';
+export * from './digest.ts';
+export type * from './exchange.ts';
+export type * from './feature.ts';
+export * from './idempotency.ts';
+export * from './job-queue.ts';
+export * from './name-lock.ts';
+export type * from './outside.ts';
+export * from './paging.ts';
+export * from './problems.ts';
+export * from './records.ts';
+export * from './router.ts';
+export * from './secrets.ts';
+export * from './settings.ts';
+export * from './sweep.ts';
+export * from './transact.ts';

@@ -1,0 +1,48 @@
+import { after, DEFAULT_MEMORY_MS, DEFAULTS_BEFORE_SUSPENSION, invariant } from '@horti/core';
+import { lockUser } from '../auth/index.ts';
+import { lockLot, returnStock } from '../lots/index.ts';
+import { notify } from '../notifications/index.ts';
+import type { Tx } from '../platform/index.ts';
+import { aboutTrade, lockTrade, moveTrade } from './trade-rows.ts';
+
+/** Call it only after asking the provider, which may hold a payment that we have not heard of. */
+export async function cancelIfUnpaid(tx: Tx, tradeId: string): Promise<void> {
+  const { buyerId, lotId } = await tx.db
+    .selectFrom('trades')
+    .select(['buyerId', 'lotId'])
+    .where('id', '=', tradeId)
+    .executeTakeFirstOrThrow();
+  await lockUser(tx, buyerId);
+  const lot = await lockLot(tx, lotId);
+  const trade = await lockTrade(tx, tradeId);
+  invariant(lot, 'a trade has a lot');
+  if (trade.status !== 'awaiting_payment' || trade.payBy > tx.now()) return;
+
+  await moveTrade(tx, trade, 'cancelled', { cause: 'unpaid' }, { defaultedAt: tx.now() });
+  await returnStock(tx, lot, trade.quantityThousandths);
+  await suspendRepeatDefaulter(tx, buyerId);
+  await notify(
+    tx,
+    [buyerId, trade.sellerId].map((userId) => ({ userId, kind: 'trade_cancelled', ...aboutTrade(trade) })),
+  );
+}
+
+/** The suspension lasts until the earlier of the defaults is forgotten. */
+async function suspendRepeatDefaulter(tx: Tx, buyerId: string): Promise<void> {
+  const earlier = await tx.db
+    .selectFrom('trades')
+    .select('defaultedAt')
+    .where('buyerId', '=', buyerId)
+    .where('defaultedAt', '>', after(tx.now(), -DEFAULT_MEMORY_MS))
+    .orderBy('defaultedAt', 'desc')
+    .offset(DEFAULTS_BEFORE_SUSPENSION - 1)
+    .executeTakeFirst();
+  if (!earlier?.defaultedAt) return;
+
+  await tx.db
+    .updateTable('users')
+    .set({ suspendedUntil: after(earlier.defaultedAt, DEFAULT_MEMORY_MS) })
+    .where('id', '=', buyerId)
+    .execute();
+  tx.announce(`user:${buyerId}`, { type: 'Changed', subject: 'profile' });
+}
