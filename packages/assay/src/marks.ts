@@ -1,13 +1,19 @@
 import { fitWithin, openPicture, type Picture, type Point } from './picture.ts';
-import type { CutOut } from './skin/cut-out.ts';
-import type { SkinMap } from './skin/inspect.ts';
 import { clamp } from './statistics.ts';
-import { DEFECT_COLOURS } from './types.ts';
+import { DEFECT_COLOURS, type DefectType } from './types.ts';
 
-export interface MarkedPiece {
-  outline: readonly Point[];
-  cutOut: CutOut;
-  skin: SkinMap;
+/** A grid laid over part of the photo, with the chance of a defect in each cell. Over a half counts as one. */
+export interface FaultMap {
+  chances: Float32Array;
+  width: number;
+  origin: Point;
+  photoPxPerPx: number;
+  type: DefectType;
+}
+
+export interface Marks {
+  outlines: Point[][];
+  faults: FaultMap[];
 }
 
 /** Small photos are enlarged first, so that their lines are as crisp as anyone's. */
@@ -16,31 +22,33 @@ const MOST_SIDE_PX = 1600;
 const TINT_OPACITY = 0.38;
 const JPEG_QUALITY = 86;
 
-/** The photo as a JPEG, with each piece outlined and its defects tinted. */
-export async function drawMarks(photo: Picture, pieces: readonly MarkedPiece[]): Promise<Uint8Array> {
+/** The photo as a JPEG, with each piece outlined and its defects tinted, then turned clockwise by `quarters`. */
+export async function drawMarks(photo: Picture, { outlines, faults }: Marks, quarters: number): Promise<Uint8Array> {
   const photoSidePx = Math.max(photo.width, photo.height);
   const sidePx = clamp(photoSidePx, LEAST_SIDE_PX, MOST_SIDE_PX);
   const canvas = await fitWithin(photo, sidePx);
   const zoom = sidePx / photoSidePx;
   const linePx = sidePx / 640;
-  for (const piece of pieces) tintDefects(canvas, piece, zoom, linePx);
-  for (const { outline } of pieces) {
+  for (const map of faults) tintDefects(canvas, map, zoom, linePx);
+  for (const outline of outlines) {
     const path = outline.map(({ x, y }) => ({ x: x * zoom, y: y * zoom }));
     // A faint dark halo keeps the white line visible on a white sheet.
     stroke(canvas, path, 2.2 * linePx, [16, 24, 20], 0.4);
     stroke(canvas, path, linePx, [255, 255, 255], 0.95);
   }
-  return openPicture(canvas).jpeg({ quality: JPEG_QUALITY, chromaSubsampling: '4:4:4' }).toBuffer();
+  return openPicture(canvas)
+    .rotate(90 * quarters)
+    .jpeg({ quality: JPEG_QUALITY, chromaSubsampling: '4:4:4' })
+    .toBuffer();
 }
 
-function tintDefects(canvas: Picture, { cutOut, skin }: MarkedPiece, zoom: number, linePx: number): void {
-  const { fault } = skin;
-  const { origin, width } = cutOut;
-  const scale = cutOut.photoPxPerPx * zoom;
-  const colour = [1, 3, 5].map((at) => Number.parseInt(DEFECT_COLOURS[skin.type].slice(at, at + 2), 16));
+function tintDefects(canvas: Picture, map: FaultMap, zoom: number, linePx: number): void {
+  const { chances, origin, width } = map;
+  const scale = map.photoPxPerPx * zoom;
+  const colour = [1, 3, 5].map((at) => Number.parseInt(DEFECT_COLOURS[map.type].slice(at, at + 2), 16));
   const firstPx = (cell: number, start: number): number => Math.ceil(start * zoom + (cell + 0.5) * scale - 0.5);
-  for (let cell = 0; cell < fault.length - width - 1; cell++) {
-    const [a, b, c, d] = [fault[cell]!, fault[cell + 1]!, fault[cell + width]!, fault[cell + width + 1]!];
+  for (let cell = 0; cell < chances.length - width - 1; cell++) {
+    const [a, b, c, d] = [chances[cell]!, chances[cell + 1]!, chances[cell + width]!, chances[cell + width + 1]!];
     if (a <= 0.5 && b <= 0.5 && c <= 0.5 && d <= 0.5) continue;
     const [column, row] = [cell % width, Math.floor(cell / width)];
     const slopePerPx = Math.max(1e-4, Math.hypot(b - a + d - c, c - a + d - b) / (2 * scale));

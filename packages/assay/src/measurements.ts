@@ -6,8 +6,8 @@ import type { AssayRequest, DefectType, Measurements } from './types.ts';
 export interface Sample {
   /** Its visible skin as a share of its photo, so that a photo's resolution gives it no extra weight. */
   skinArea: number;
-  defectShare: number;
-  defectType: DefectType;
+  /** Shares of that skin, from 0 to 1. */
+  defects: { type: DefectType; share: number }[];
   colour: PieceColour;
   sizeMm: number | null;
 }
@@ -41,23 +41,27 @@ function histogram(sizesMm: readonly number[]): Measurements['sizeHistogram'] {
 }
 
 function defectsByType(samples: readonly Sample[]): Measurements['defects'] {
-  const skinArea = sum(samples.map((sample) => sample.skinArea));
-  return [...Map.groupBy(samples, (sample) => sample.defectType)]
-    .map(([type, faulty]) => ({ type, pct: roundToTenth((100 * defectArea(faulty)) / skinArea) }))
+  const total = sum(samples.map((sample) => sample.skinArea));
+  const areas = new Map<DefectType, number>();
+  for (const { skinArea, defects } of samples) {
+    for (const { type, share } of defects) areas.set(type, (areas.get(type) ?? 0) + skinArea * share);
+  }
+  return [...areas]
+    .map(([type, area]) => ({ type, pct: roundToTenth((100 * area) / total) }))
     .filter((defect) => defect.pct > 0)
     .sort((a, b) => b.pct - a.pct || a.type.localeCompare(b.type));
 }
 
-function defectArea(samples: readonly Sample[]): number {
-  return sum(samples.map((sample) => sample.skinArea * sample.defectShare));
+function defectArea({ skinArea, defects }: Sample): number {
+  return skinArea * sum(defects.map((defect) => defect.share));
 }
 
 /** The ratio estimator's standard error, with each piece as one draw from the lot. */
 function defectMargin(samples: readonly Sample[]): number {
   const count = samples.length;
   const skinArea = sum(samples.map((sample) => sample.skinArea));
-  const share = defectArea(samples) / skinArea;
-  const squares = sum(samples.map((sample) => (sample.skinArea * (sample.defectShare - share)) ** 2));
+  const share = sum(samples.map(defectArea)) / skinArea;
+  const squares = sum(samples.map((sample) => (defectArea(sample) - share * sample.skinArea) ** 2));
   const t = T_95[count - 2] ?? 1.96 + 2.6 / (count - 1);
   return Math.min(1, (t * Math.sqrt((squares * count) / (count - 1))) / skinArea);
 }

@@ -1,12 +1,13 @@
 import type { Point } from '../picture.ts';
+import { mean } from '../statistics.ts';
 
-export function polygonArea(polygon: readonly Point[]): number {
-  let twice = 0;
-  for (const [index, { x, y }] of polygon.entries()) {
-    const next = polygon[(index + 1) % polygon.length]!;
-    twice += x * next.y - next.x * y;
-  }
-  return Math.abs(twice) / 2;
+export function centreOf(points: readonly Point[]): Point {
+  return { x: mean(points.map((point) => point.x)), y: mean(points.map((point) => point.y)) };
+}
+
+export function contains(polygon: readonly Point[], point: Point): boolean {
+  const aroundOnePixel = polygon.map(({ x, y }) => ({ x: x - point.x + 0.5, y: y - point.y + 0.5 }));
+  return fillPolygon(aroundOnePixel, 1, 1)[0] === 1;
 }
 
 export function boundsOf(points: readonly Point[]): { left: number; top: number; right: number; bottom: number } {

@@ -20,10 +20,13 @@ const DEPTH_LEVELS = 64;
 /** A summit is a piece of its own if it is this high and the valley to its neighbour this deep. */
 const LEAST_SUMMIT_DEPTH = 0.4;
 const LEAST_VALLEY_DEPTH = 0.2;
-const LEAST_REGION_PIXELS = 30;
+const LEAST_REGION_PIXELS = 20;
 
-/** Separates touching pieces by flooding the depth map from its summits downwards. */
-export function splitPieces(maps: PieceMaps): Region[] {
+/**
+ * Separates touching pieces by flooding the depth map from its summits downwards. A valley that does not reach
+ * down to `seamDepth` is a waist of one piece and not a seam between two.
+ */
+export function splitPieces(maps: PieceMaps, seamDepth: number): Region[] {
   const { width, height, depth } = maps;
   const summitOf = new Int32Array(width * height).fill(-1);
   const findSummit = (pixel: number): number => {
@@ -34,13 +37,15 @@ export function splitPieces(maps: PieceMaps): Region[] {
 
   for (const pixel of highestFirst(maps)) {
     const above = neighbours(pixel, width, height).filter((neighbour) => summitOf[neighbour] !== -1);
-    above.sort((a, b) => depth[b]! - depth[a]!);
-    summitOf[pixel] = above.length > 0 ? findSummit(above[0]!) : pixel;
+    summitOf[pixel] = above.length > 0 ? findSummit(above.reduce((a, b) => (depth[b]! > depth[a]! ? b : a))) : pixel;
     for (const neighbour of above) {
-      const [own, other] = [findSummit(pixel), findSummit(neighbour)];
+      const own = findSummit(pixel);
+      const other = findSummit(neighbour);
+      if (own === other) continue;
       const [lower, higher] = depth[own]! < depth[other]! ? [own, other] : [other, own];
       const summit = depth[lower]!;
-      if (summit < LEAST_SUMMIT_DEPTH || summit - depth[pixel]! < LEAST_VALLEY_DEPTH) summitOf[lower] = higher;
+      const isSeam = depth[pixel]! <= Math.min(seamDepth, summit - LEAST_VALLEY_DEPTH);
+      if (summit < LEAST_SUMMIT_DEPTH || !isSeam) summitOf[lower] = higher;
     }
   }
 

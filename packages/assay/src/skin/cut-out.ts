@@ -1,11 +1,13 @@
 import type { Picture, Point } from '../picture.ts';
 import { boundsOf, fillPolygon } from '../pieces/polygon.ts';
 
+/** These three match training/horti_training/cut_outs.py. */
 export const CUT_OUT_PX = 140;
 const FRAME_OVER_PIECE = 1.08;
+const GREY = 128;
 const MOST_SAMPLES_PER_SIDE = 4;
 
-/** A square picture of one piece, and where in the photo it came from. */
+/** A square picture of one piece on grey, and where in the photo it came from. */
 export interface CutOut extends Picture {
   /** 1 on the piece. */
   mask: Uint8Array;
@@ -19,14 +21,10 @@ export function cutOut(photo: Picture, outline: readonly Point[]): CutOut {
   const origin = { x: (left + right - sidePx) / 2, y: (top + bottom - sidePx) / 2 };
   const photoPxPerPx = sidePx / CUT_OUT_PX;
   const local = outline.map(({ x, y }) => ({ x: (x - origin.x) / photoPxPerPx, y: (y - origin.y) / photoPxPerPx }));
-  return {
-    pixels: sampleSquare(photo, origin, photoPxPerPx),
-    width: CUT_OUT_PX,
-    height: CUT_OUT_PX,
-    mask: fillPolygon(local, CUT_OUT_PX, CUT_OUT_PX),
-    origin,
-    photoPxPerPx,
-  };
+  const mask = fillPolygon(local, CUT_OUT_PX, CUT_OUT_PX);
+  const pixels = sampleSquare(photo, origin, photoPxPerPx);
+  for (let at = 0; at < pixels.length; at++) if (!mask[Math.floor(at / 3)]) pixels[at] = GREY;
+  return { pixels, width: CUT_OUT_PX, height: CUT_OUT_PX, mask, origin, photoPxPerPx };
 }
 
 /** Averages several bilinear samples for each pixel, so that shrinking does not turn skin texture into noise. */
@@ -54,5 +52,5 @@ function sampleSquare({ pixels, width, height }: Picture, origin: Point, photoPx
       }
     }
   }
-  return Buffer.from(totals.map((total) => Math.round(total / samples ** 2)));
+  return Buffer.from(new Uint8Array(totals.map((total) => total / samples ** 2 + 0.5)).buffer);
 }
