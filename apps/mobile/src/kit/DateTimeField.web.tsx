@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@horti/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { FieldBinding } from '../platform/index.ts';
+import { type FieldBinding, useFormat } from '../platform/index.ts';
 import { Field, type FieldProps, useBoxStyles } from './Field.tsx';
 import { SIZE, TYPE, useTheme } from './theme.ts';
 
@@ -9,8 +9,11 @@ import { SIZE, TYPE, useTheme } from './theme.ts';
 export function DateTimeField({ value, onChange, ...field }: FieldProps & FieldBinding<string>): ReactNode {
   const theme = useTheme();
   const box = useBoxStyles();
+  const format = useFormat();
+  // The input follows the browser's language, where 01/06 may be January or June.
+  const readBack = value && format.dateTime(value);
   return (
-    <Field {...field}>
+    <Field {...field} hint={[readBack, field.hint].filter(Boolean).join(' · ') || undefined}>
       <View style={[box.box, field.error !== undefined && box.invalid]}>
         {/* Uncontrolled, because a half-typed date has no value to hand back. */}
         <input

@@ -21,9 +21,11 @@ interface Props {
   /** The main action, which a phone keeps under the thumb. */
   action?: ReactNode;
   children?: ReactNode;
+  /** What matters least. It comes last on a phone, and under the action on a wide screen. */
+  aside?: ReactNode;
 }
 
-export function Screen({ title, isTab, lead, summary, action, children }: Props): ReactNode {
+export function Screen({ title, isTab, lead, summary, action, children, aside }: Props): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const hasPanes = isWide && summary !== undefined;
@@ -39,6 +41,7 @@ export function Screen({ title, isTab, lead, summary, action, children }: Props)
             {lead}
             {!hasPanes && summary}
             {children}
+            {!hasPanes && aside}
           </Scroll>
         </Grow>
         {hasPanes && (
@@ -46,6 +49,7 @@ export function Screen({ title, isTab, lead, summary, action, children }: Props)
             <Scroll style={styles.content}>
               {summary}
               {action}
+              {aside}
             </Scroll>
           </View>
         )}
@@ -113,7 +117,7 @@ const useStyles = makeStyles((theme) => ({
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl, gap: SPACE.md },
   pane: { width: 430 },
   backBar: { padding: SPACE.xs, paddingRight: SPACE.lg },
-  pageTitle: { minHeight: SIZE.touch, marginTop: SPACE.lg },
+  pageTitle: { minHeight: SIZE.touch, marginTop: SPACE.lg, alignContent: 'center' },
   actionBar: { backgroundColor: theme.surface, borderTopWidth: 1, borderTopColor: theme.line },
   action: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 }));

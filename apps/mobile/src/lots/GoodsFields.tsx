@@ -1,11 +1,11 @@
-import { type Lot, MAX_LOT_PHOTOS, MIN_LOT_PHOTOS } from '@horti/core';
+import { gradingApi, type Lot, MAX_LOT_PHOTOS, MIN_LOT_PHOTOS } from '@horti/core';
 import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 import { SizeClassField, useCommodities, useCommodity } from '../catalogue/index.ts';
 import { useRipenessOptions } from '../grading/index.ts';
 import { Chip, ChipGroup, ChoiceField, LinkRow, PickerField, Section, Stack, TextField } from '../kit/index.ts';
 import { PhotosField, type PhotoUploads } from '../media/index.ts';
-import { type Form, SERVER_URL, useLocale } from '../platform/index.ts';
+import { type Form, urlOf, useLocale } from '../platform/index.ts';
 import { SamplePhotosButton } from '../trial/index.ts';
 import { PhotoProblems } from './AssayProgress.tsx';
 import { type ListingValues, marksInUse } from './listing-values.ts';
@@ -98,7 +98,7 @@ export function SizeFields({ form }: Props): ReactNode {
       <LinkRow
         icon="print"
         label={t('scaleCard')}
-        onPress={() => void Linking.openURL(`${SERVER_URL}/api/scale-card.pdf?locale=${locale}`)}
+        onPress={() => void Linking.openURL(urlOf(gradingApi.getScaleCard, { query: { locale } }))}
       />
       {photoKeys.length > 0 && (
         <LinkRow

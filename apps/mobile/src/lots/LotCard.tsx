@@ -21,7 +21,7 @@ export const LotCard = memo(function LotCard({ lot: fetched }: { lot: Lot }): Re
   return (
     <Touchable role="link" onPress={() => navigation.navigate('Lot', { id: lot.id })} style={styles.card}>
       <View>
-        {photoKey !== undefined && <Photo photoKey={photoKey} size="thumb" style={styles.photo} />}
+        {photoKey !== undefined && <Photo photoKey={photoKey} size="card" style={styles.photo} />}
         <View style={styles.overlay}>
           {lot.grade !== null && <GradeBadges grade={lot.grade} sizeSource={lot.sizeSource} />}
           {lot.mode === 'auction' && (

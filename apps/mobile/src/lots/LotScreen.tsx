@@ -26,14 +26,28 @@ function LotDetail({ fetched }: { fetched: Lot }): ReactNode {
   const isPrivate = isUnpublished(lot.status);
   const hasBidding = lot.mode === 'auction' && !isPrivate;
   const isOver = !isPrivate && lot.status !== 'open';
+
   const report = lot.reportId !== null && <ReportSummary reportId={lot.reportId} />;
 
-  const summary = (
+  // Until a lot is published, its seller comes here for the assay, so that goes above the photos.
+  const lead = (
     <>
       {isPrivate && <AssayProgress lot={lot} />}
       {lot.status === 'ready' && lot.sizeSource === 'none' && <DeclareSize lot={lot} />}
+      {isPrivate && report}
+      <Gallery photoKeys={lot.photoKeys} />
+    </>
+  );
+  const summary = (
+    <>
       <OfferCard lot={lot} />
       {hasBidding && <AuctionStanding lot={lot} />}
+    </>
+  );
+  const aside = (
+    <>
+      <PickupSection lot={lot} />
+      {!lot.own && <SellerCard lot={lot} />}
     </>
   );
   const ownAction = !isOver && <SellerActions lot={lot} />;
@@ -41,14 +55,13 @@ function LotDetail({ fetched }: { fetched: Lot }): ReactNode {
   return (
     <Screen
       title={lotTitle(lot, locale)}
-      lead={<Gallery photoKeys={lot.photoKeys} />}
+      lead={lead}
       summary={summary}
+      aside={aside}
       action={lot.own ? ownAction : <BuyerAction lot={lot} />}
     >
-      {report}
+      {!isPrivate && report}
       {hasBidding && <BidHistory lot={lot} />}
-      <PickupSection lot={lot} />
-      {!lot.own && <SellerCard lot={lot} />}
     </Screen>
   );
 }

@@ -46,6 +46,7 @@ function OwnLotRow({ lot: fetched }: { lot: Lot }): ReactNode {
     >
       <Text variant="small" muted>
         {format.quantity(shownQuantity(lot), lot.unit)} · {format.money(shownPrice(lot), lot.currency)}
+        {lot.mode === 'auction' && ` · ${t('auction')}`}
       </Text>
       <Row wrap gap="xs">
         {needsPhotos ? (
@@ -53,7 +54,7 @@ function OwnLotRow({ lot: fetched }: { lot: Lot }): ReactNode {
         ) : (
           <Badge {...STATUS_LOOKS[lot.status]} label={t(lot.status)} />
         )}
-        {lot.mode === 'auction' && <Badge icon="auction" label={t('auction')} />}
+
         {lot.grade !== null && <GradeBadges grade={lot.grade} sizeSource={lot.sizeSource} />}
       </Row>
     </PhotoRow>

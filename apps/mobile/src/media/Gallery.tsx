@@ -19,7 +19,7 @@ export function Gallery({ photoKeys, controls }: { photoKeys: string[]; controls
   return (
     <Stack gap="sm">
       <Touchable aria-label={t('zoomIn')} onPress={() => setOpen(true)}>
-        <Photo photoKey={shown} size={isWide ? 'full' : 'card'} style={styles.large} />
+        <Photo photoKey={shown} size={isWide ? 'full' : 'card'} style={[styles.large, isWide && styles.largeWide]} />
       </Touchable>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
         {photoKeys.map((photoKey, position) => (
@@ -47,6 +47,7 @@ export function Gallery({ photoKeys, controls }: { photoKeys: string[]; controls
 
 const useStyles = makeStyles((theme) => ({
   large: { aspectRatio: 4 / 3, borderRadius: RADIUS.lg },
+  largeWide: { aspectRatio: 8 / 5 },
   strip: { gap: SPACE.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.sm + 4 },
   ringChosen: { borderColor: theme.primary },

@@ -17,7 +17,7 @@ import {
   useTheme,
 } from '../kit/index.ts';
 import { useFormat, usePages, useWrite } from '../platform/index.ts';
-import { SUBJECT_ICONS, useOpenNotification, useUnreadCount } from './inbox.ts';
+import { NOTICE_ICONS, useOpenNotification, useUnreadCount } from './inbox.ts';
 import { useMessages } from './messages.ts';
 
 export function InboxScreen(): ReactNode {
@@ -52,13 +52,13 @@ function Entry({ notification, onPress }: { notification: Notification; onPress(
   const theme = useTheme();
   const styles = useStyles();
   const format = useFormat();
-  const { isRead, subject, createdAt } = notification;
+  const { isRead, kind, createdAt } = notification;
   const [title, body] = describeNotice(notification, format.locale);
 
   return (
     <Touchable role="link" onPress={onPress} style={styles.entry}>
       <View style={[styles.icon, !isRead && styles.iconUnread]}>
-        <Icon name={SUBJECT_ICONS[subject.type]} colour={isRead ? theme.muted : theme.onLime} />
+        <Icon name={NOTICE_ICONS[kind]} colour={isRead ? theme.muted : theme.onLime} />
       </View>
       <Grow gap="xs">
         <Text variant="label">{title}</Text>

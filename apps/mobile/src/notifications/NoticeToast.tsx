@@ -15,7 +15,7 @@ import {
   useTheme,
 } from '../kit/index.ts';
 import { useLiveEvent, useLocale } from '../platform/index.ts';
-import { SUBJECT_ICONS, useOpenNotification } from './inbox.ts';
+import { NOTICE_ICONS, useOpenNotification } from './inbox.ts';
 import { useMessages } from './messages.ts';
 
 const SHOWN_MS = 6 * SECOND_MS;
@@ -49,7 +49,7 @@ export function NoticeToast(): ReactNode {
   return (
     <Row role="alert" gap="none" style={[styles.toast, isWide ? styles.inCorner : styles.onTop]}>
       <Touchable role="link" onPress={follow} style={styles.notice}>
-        <Icon name={SUBJECT_ICONS[shown.subject.type]} size={24} colour={theme.onLime} />
+        <Icon name={NOTICE_ICONS[shown.kind]} size={24} colour={theme.onLime} />
         <Grow>
           <Text variant="label" colour={theme.onLime}>
             {title}

@@ -1,11 +1,26 @@
-import { type Notification, notificationsApi } from '@horti/core';
+import { type NoticeKind, type Notification, notificationsApi } from '@horti/core';
 import type { IconName } from '../kit/index.ts';
 import { useAppNavigation, useRead, useWrite } from '../platform/index.ts';
 
-export const SUBJECT_ICONS: Record<Notification['subject']['type'], IconName> = {
-  profile: 'identity',
-  lot: 'lots',
-  trade: 'trades',
+export const NOTICE_ICONS: Record<NoticeKind, IconName> = {
+  kyc_approved: 'shield',
+  kyc_rejected: 'identity',
+  report_ready: 'report',
+  photos_unusable: 'camera',
+  lot_expired: 'clock',
+  sold: 'trades',
+  outbid: 'auction',
+  auction_won: 'trophy',
+  auction_lost: 'auction',
+  auction_reopened: 'auction',
+  payment_due: 'waiting',
+  payment_received: 'shield',
+  payment_confirmed: 'shield',
+  payment_returned: 'money',
+  trade_cancelled: 'close',
+  dispatched: 'truck',
+  release_due: 'clock',
+  paid_out: 'money',
 };
 
 export function useUnreadCount(): number {

@@ -20,5 +20,5 @@ export {
   useWrite,
   write,
 } from './queries.ts';
-export { SERVER_URL } from './server-url';
+
 export { endSession, onSessionEnd, startSession, UserContext, updateUser, useSession, useUser } from './session.ts';

@@ -52,6 +52,12 @@ function TradeDetail({ trade }: { trade: Trade }): ReactNode {
       </PhotoRow>
     </>
   );
+  const parties = (
+    <>
+      {side !== 'seller' && <PartySection trade={trade} side="seller" />}
+      {side !== 'buyer' && <PartySection trade={trade} side="buyer" />}
+    </>
+  );
   const action = step && (
     <Button
       label={t(step, { total: format.money(trade.total, trade.currency) })}
@@ -62,11 +68,10 @@ function TradeDetail({ trade }: { trade: Trade }): ReactNode {
 
   return (
     <>
-      <Screen title={t(`numbered_${side}`, { number: trade.number })} summary={summary} action={action}>
+      <Screen title={t(`numbered_${side}`, { number: trade.number })} summary={summary} aside={parties} action={action}>
         <Timeline trade={trade} />
         <EscrowSection trade={trade} />
-        {side !== 'seller' && <PartySection trade={trade} side="seller" />}
-        {side !== 'buyer' && <PartySection trade={trade} side="buyer" />}
+
         <ContractSection trade={trade} />
       </Screen>
       {openStep === 'pay' && <PaymentSheet trade={trade} onClose={close} />}

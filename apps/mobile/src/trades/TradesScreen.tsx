@@ -1,6 +1,6 @@
 import { type TradeSummary, tradesApi } from '@horti/core';
 import { type ReactNode, useState } from 'react';
-import { Badge, Button, EmptyState, PagedList, PageTitle, Row, Segments, Text } from '../kit/index.ts';
+import { Badge, Button, EmptyState, PagedList, PageTitle, Segments, Text } from '../kit/index.ts';
 import { PhotoRow } from '../media/index.ts';
 import { useAppNavigation, useFormat, usePages } from '../platform/index.ts';
 import { useMessages } from './messages.ts';
@@ -51,12 +51,10 @@ function TradeRow({ trade, onPress }: { trade: TradeSummary; onPress(): void }):
       <Text variant="small" muted>
         {t(`numbered_${side}`, { number: trade.number })} · {format.quantity(trade.quantity, unit)}
       </Text>
-      <Row wrap spread gap="xs">
-        <Text variant="heading" figures>
-          {format.money(trade.total, trade.currency)}
-        </Text>
-        <Badge {...STATUS_LOOKS[trade.status]} label={t(trade.status)} />
-      </Row>
+      <Text variant="heading" figures>
+        {format.money(trade.total, trade.currency)}
+      </Text>
+      <Badge {...STATUS_LOOKS[trade.status]} label={t(trade.status)} />
     </PhotoRow>
   );
 }
