@@ -1,4 +1,3 @@
-import accepts from '@fastify/accepts';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -33,7 +32,6 @@ export async function buildHttp(
   app.setErrorHandler(handleError);
   acceptEmptyJson(app);
 
-  await app.register(accepts);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await protectPages(app, exchange);

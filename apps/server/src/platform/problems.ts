@@ -1,6 +1,6 @@
 import { LOCALES, type Locale, type Refusal, refuse, toProblem } from '@horti/core';
+import accepts from 'accepts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import '@fastify/accepts';
 
 /** Carries a refusal out of Fastify's validation step, which reports only errors. */
 export class RefusedInput extends Error {
@@ -13,7 +13,7 @@ export class RefusedInput extends Error {
 }
 
 export function localeOf(request: FastifyRequest): Locale {
-  return (request.languages([...LOCALES]) || LOCALES[0]) as Locale;
+  return (accepts(request.raw).languages([...LOCALES]) || LOCALES[0]) as Locale;
 }
 
 export function sendProblem(reply: FastifyReply, refusal: Refusal): FastifyReply {

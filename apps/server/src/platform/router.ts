@@ -120,9 +120,14 @@ function schemaOf(route: Route): FastifySchema {
 }
 
 function validate(schema: z.ZodType, part: string | undefined, input: unknown): { value: unknown } | { error: Error } {
-  const checked = check(schema, input);
+  const checked = check(schema, part === 'querystring' ? withoutEmpty(input as object) : input);
   if (checked.ok) return { value: checked.value };
   if (part === 'params') return { error: new RefusedInput(refuse('not_found')) };
   if (part === 'headers') return { error: new RefusedInput(refuse('idempotency_key_required')) };
   return { error: new RefusedInput(refuse('invalid_input', { fields: checked.fields })) };
+}
+
+/** `?mode=&q=` filters on nothing. */
+function withoutEmpty(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }

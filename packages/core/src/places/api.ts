@@ -14,7 +14,7 @@ export const placesApi = {
     path: '/api/places',
     summary: 'Brazilian towns by name',
     access: 'user',
-    query: z.object({ q: line(100) }),
+    query: z.object({ q: line(100).default('') }),
     response: listOf(placeSchema),
   }),
   // A POST, so that a user's position stays out of URLs and logs.
