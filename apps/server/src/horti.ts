@@ -13,6 +13,7 @@ Settings, from the environment:
   HORTI_DATA              the data folder (data/exchange, or data/demo for the demo)
   DATABASE_URL            a PostgreSQL database, in place of the embedded one
   HORTI_FEE_BASIS_POINTS  the exchange's fee on the seller's share (0)
+  HORTI_PUSH              off, or expo to send push notifications (with EXPO_ACCESS_TOKEN, if your project needs one)
   HORTI_LOG               info, or debug to log every request`;
 
 const LAN_HELP = 'let phones on this network in, with the one-tap accounts off';

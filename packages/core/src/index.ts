@@ -1,3 +1,4 @@
+export * from './alerts/api.ts';
 export * from './api/exchange.ts';
 export * from './api/field-errors.ts';
 export * from './api/fields.ts';
@@ -28,6 +29,8 @@ export * from './notifications/api.ts';
 export * from './payments/api.ts';
 export * from './payments/card.ts';
 export * from './places/api.ts';
+export * from './requests/api.ts';
+export * from './requests/rules.ts';
 export * from './search.ts';
 export * from './time.ts';
 export * from './trades/api.ts';

@@ -1,7 +1,7 @@
 import * as core from '@horti/core';
 import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { byCard, kycDetails, listing, newTrade, openAuction } from '../testing/stories.ts';
+import { byCard, kycDetails, listing, newTrade, openAuction, openLot, postRequest } from '../testing/stories.ts';
 import { useExchange } from '../testing/test-exchange.ts';
 
 const market = useExchange();
@@ -67,6 +67,8 @@ test('no value in any field of any write gives a 500', async () => {
   const auction = await openAuction(market, seller);
   const input = await listing(market, seller, { declaredSizeMm: 60, minPurchase: '1', ripeness: 'ripe' });
   const draft = await seller.ok('POST', '/api/lots', input);
+  const request = await postRequest(market, buyer);
+  const offered = await openLot(market, seller);
   const mark = { photoKey: input.photoKeys[0], x1: 0, y1: 0, x2: 1, y2: 1, mm: 27 };
   const writes = [
     [market.anonymous, 'POST', '/api/auth/session', { contact: 'a@example.com', code: '123456' }],
@@ -83,6 +85,14 @@ test('no value in any field of any write gives a 500', async () => {
     [buyer, 'POST', `/api/lots/${lot.id}/buy`, { quantity: '1', pricePerUnit: '45.50' }],
     [buyer, 'POST', `/api/lots/${auction.id}/bids`, { amountPerUnit: '11', maximumPerUnit: '12' }],
     [buyer, 'POST', `/api/trades/${trade.id}/payments`, byCard(core.TEST_CARDS.declined)],
+    [buyer, 'POST', '/api/requests', { ...request, deliveryAddress: 'Dock 2' }],
+    [
+      seller,
+      'POST',
+      `/api/requests/${request.id}/offers`,
+      { lotId: offered.id, quantity: '1', pricePerUnit: '1', transitHours: 1 },
+    ],
+    [buyer, 'POST', '/api/searches', { q: 'a', grade: 'A', region: 'SP', commodityId: 'apple' }],
     [buyer, 'POST', '/api/places/nearest', { lat: 0, lng: 0 }],
     [market.operator, 'POST', '/api/console/operators', { contact: 'b@example.com' }],
   ];

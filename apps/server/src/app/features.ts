@@ -1,3 +1,4 @@
+import { alerts } from '../alerts/index.ts';
 import { auctions } from '../auctions/index.ts';
 import { auth } from '../auth/index.ts';
 import { catalogue } from '../catalogue/index.ts';
@@ -11,6 +12,7 @@ import { notifications } from '../notifications/index.ts';
 import { payments } from '../payments/index.ts';
 import { places } from '../places/index.ts';
 import type { Feature } from '../platform/index.ts';
+import { requests } from '../requests/index.ts';
 import { trades } from '../trades/index.ts';
 
 /** What every exchange has, in either mode. Deadlines that fall due together fire in this order. */
@@ -26,6 +28,8 @@ export const FEATURES: readonly Feature[] = [
   trades,
   payments,
   escrow,
+  requests,
+  alerts,
   notifications,
   live,
 ];

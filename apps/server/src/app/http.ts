@@ -11,7 +11,7 @@ import { type Exchange, type Feature, handleError, Router, sendProblem } from '.
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 64 * 1024;
-const MAX_SOCKET_MESSAGE_BYTES = 16 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
 
 export async function buildHttp(
   exchange: Exchange,

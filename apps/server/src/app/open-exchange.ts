@@ -5,12 +5,13 @@ import { logCodeSender } from '../auth/index.ts';
 import { openDatabase } from '../database/index.ts';
 import { AssayProcess } from '../grading/index.ts';
 import { diskMediaStore } from '../media/index.ts';
+import { expoPushSender } from '../notifications/index.ts';
 import { LocalProvider } from '../payments/index.ts';
 import { createTransactions, type Exchange, JobQueue, loadSecrets, type Settings } from '../platform/index.ts';
 import { type StandIns, TrialClock } from '../trial/index.ts';
 
 /** The parts of the outside world that a test may replace. */
-export interface Overrides extends Partial<Pick<Exchange, 'assayEngine' | 'codeSender'>> {
+export interface Overrides extends Partial<Pick<Exchange, 'assayEngine'>> {
   realNowMs?: () => number;
 }
 
@@ -35,9 +36,10 @@ export async function openExchange(settings: Settings, log: Logger, overrides: O
     ...createTransactions(db, jobs, clock, settings),
     secrets: await loadSecrets(settings.dataFolder),
     mediaStore: diskMediaStore(join(settings.dataFolder, 'media')),
-    codeSender: overrides.codeSender ?? logCodeSender(log),
+    codeSender: logCodeSender(log),
     assayEngine: overrides.assayEngine ?? new AssayProcess(),
     paymentProvider: provider,
+    pushSender: settings.push && (await expoPushSender(settings.push.accessToken, log)),
   };
   return {
     exchange,

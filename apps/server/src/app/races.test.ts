@@ -1,7 +1,16 @@
 import { HOUR_MS } from '@horti/core';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { approvedTrader, byCard, newTrade, openAuction, openLot, paidTrade } from '../testing/stories.ts';
+import {
+  approvedTrader,
+  byCard,
+  newOffer,
+  newTrade,
+  openAuction,
+  openLot,
+  paidTrade,
+  postRequest,
+} from '../testing/stories.ts';
 import { useExchange } from '../testing/test-exchange.ts';
 
 const market = useExchange();
@@ -85,6 +94,30 @@ test('case 10: a bid that waited past the end loses to the close, and two closes
   expect(late.body.code).toBe('auction_closed');
   expect(await tradesOn(lot)).toMatchObject([{ buyerId: winner.id }]);
   expect(await winner.notices()).toEqual(['kyc_approved', 'auction_won']);
+});
+
+test('an award against a purchase of the same lot has one winner', async () => {
+  const requester = await approvedTrader(market);
+  const { lot, offer } = await newOffer(market, await postRequest(market, requester), '80', '45');
+  const answers = await race('lots', lot.id, 2, () => [
+    requester.call('POST', `/api/offers/${offer.id}/award`),
+    purchase(buyers[5], lot, '80'),
+  ]);
+  expect([
+    ['lot_sold', 'ok'],
+    ['offer_not_active', 'ok'],
+  ]).toContainEqual(codesOf(answers));
+  expect(await tradesOn(lot)).toHaveLength(1);
+});
+
+test('two awards at once never overfill a request', async () => {
+  const requester = await approvedTrader(market);
+  const request = await postRequest(market, requester);
+  const offers = [await newOffer(market, request, '60', '45'), await newOffer(market, request, '60', '46')];
+  const answers = await race('requests', request.id, 2, () =>
+    offers.map(({ offer }) => requester.call('POST', `/api/offers/${offer.id}/award`)),
+  );
+  expect(codesOf(answers)).toEqual(['offer_not_active', 'ok']);
 });
 
 test('two card payments at once make one charge', async () => {

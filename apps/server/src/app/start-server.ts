@@ -1,13 +1,14 @@
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { restocking, seedDemo } from '../demo/index.ts';
-import { type Settings, type Sweep, startSweep } from '../platform/index.ts';
+import { type Feature, type Settings, type Sweep, startSweep } from '../platform/index.ts';
 import { trial } from '../trial/index.ts';
 import { FEATURES } from './features.ts';
 import { buildHttp } from './http.ts';
 import { type OpenExchange, type Overrides, openExchange } from './open-exchange.ts';
 
 export interface ServerOptions extends Overrides {
+  features?: readonly Feature[];
   /** Builds and restocks the sample market. */
   demo?: { onProgress(done: number, total: number): void };
 }
@@ -26,7 +27,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const opened = await openExchange(settings, log, options);
   const { exchange, jobs, standIns } = opened;
-  const features = settings.mode === 'trial' ? [...FEATURES, trial(standIns)] : FEATURES;
+  const features = [...(options.features ?? FEATURES), ...(settings.mode === 'trial' ? [trial(standIns)] : [])];
   let isReady = false;
 
   await using running = new AsyncDisposableStack();

@@ -20,6 +20,11 @@ export async function findCommodity(db: Db, id: string): Promise<Commodity | und
   return (await listCommodities(db, id))[0];
 }
 
+/** The current grid's grades, best first. */
+export async function gradeCodesOf(db: Db, commodityId: string): Promise<string[]> {
+  return (await findCommodity(db, commodityId))?.grades.map(({ code }) => code) ?? [];
+}
+
 /** Adds what is missing, and never touches what is there. */
 export async function addStarterCatalogue({ db }: Tx): Promise<void> {
   const starters = Object.entries(STARTER_CATALOGUE);

@@ -4,6 +4,8 @@ import { accounts } from './migrations/001-accounts.ts';
 import { market } from './migrations/002-market.ts';
 import { settlement } from './migrations/003-settlement.ts';
 import { trial } from './migrations/004-trial.ts';
+import { requests } from './migrations/005-requests.ts';
+import { alerts } from './migrations/006-alerts.ts';
 import type { Db } from './tables.ts';
 
 /** A released migration is never edited: a change is a new one. */
@@ -12,6 +14,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-market': fromSql(market),
   '003-settlement': fromSql(settlement),
   '004-trial': fromSql(trial),
+  '005-requests': fromSql(requests),
+  '006-alerts': fromSql(alerts),
 };
 
 /** Runs what is missing in one transaction, under a lock. A database from a later release is refused untouched. */

@@ -4,15 +4,19 @@ import type {
   Currency,
   GradeRule,
   KycStatus,
+  Locale,
   Localized,
   LotMode,
   LotStatus,
+  MarketFilter,
   Notice,
+  OfferStatus,
   Payment,
   PaymentFailure,
   PhotoProblem,
   PhotoPurpose,
   Report,
+  RequestStatus,
   Ripeness,
   Role,
   ScaleMark,
@@ -163,16 +167,61 @@ export interface Tables {
     placedAt: Date;
   };
 
+  requests: {
+    id: Generated<string>;
+    seq: Generated<bigint>;
+    version: Generated<number>;
+    status: RequestStatus;
+    buyerId: string;
+    commodityId: string;
+    minGrade: string;
+    unit: string;
+    askedThousandths: bigint;
+    remainingThousandths: bigint;
+    ceilingCents: bigint;
+    currency: Currency;
+    lat: number;
+    lng: number;
+    placeLabel: string;
+    deliveryAddress: string;
+    allowsSeveralAwards: boolean;
+    endsAt: Date;
+    hasEnded: Generated<boolean>;
+    lowestCents: bigint | null;
+    offerCount: Generated<number>;
+    awardedOfferId: string | null;
+    createdAt: Date;
+  };
+  offers: {
+    id: Generated<string>;
+    seq: Generated<bigint>;
+    requestId: string;
+    sellerId: string;
+    lotId: string;
+    status: OfferStatus;
+    /** In the request's unit, as is the price. */
+    quantityThousandths: bigint;
+    /** The same weight in the lot's unit. */
+    stockThousandths: bigint;
+    priceCents: bigint;
+    transitHours: number;
+    feeBasisPoints: number;
+    tradeId: string | null;
+    placedAt: Date;
+  };
+
   trades: {
     id: string;
     seq: Generated<bigint>;
     lotId: string;
     /** The auction round that this trade closed. */
     lotRound: number | null;
+    requestId: string | null;
     buyerId: string;
     sellerId: string;
     status: TradeStatus;
-    quantityThousandths: bigint;
+    /** What it took from the lot, in the lot's unit. An award's contract is in the request's. */
+    stockThousandths: bigint;
     totalCents: bigint;
     currency: Currency;
     contract: string;
@@ -226,9 +275,17 @@ export interface Tables {
     seq: Generated<bigint>;
     userId: string;
     notice: Json<Notice>;
+    onceKey: string | null;
     isRead: Generated<boolean>;
+    isPushed: Generated<boolean>;
     createdAt: Date;
   };
+
+  watches: { seq: Generated<bigint>; lotId: string; userId: string; remindedRound: Generated<number> };
+  savedSearches: { id: Generated<string>; seq: Generated<bigint>; userId: string; filter: Json<MarketFilter> };
+  pushDevices: { token: string; sessionId: string; locale: Locale };
+  /** One batch of pushes whose receipts are not yet read, as device tokens by ticket id. */
+  pushTickets: { id: Generated<string>; tokens: Json<Record<string, string>>; checkAt: Date };
 
   /** The simulated provider's own books. The exchange reads them only through `PaymentProvider`. */
   localCharges: {

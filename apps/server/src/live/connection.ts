@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { RawData, WebSocket } from 'ws';
 import { findPublishedStates } from '../lots/index.ts';
 import { type Exchange, isOperator, type SignedInActor, type Topic } from '../platform/index.ts';
+import { findRequestVersions } from '../requests/index.ts';
 import { type Hub, send } from './hub.ts';
 
 const AUTHENTICATE_WITHIN_MS = 10 * SECOND_MS;
@@ -21,7 +22,7 @@ export interface LiveContext {
 export function serveConnection({ exchange, hub, authenticate }: LiveContext, socket: WebSocket): void {
   const inOrder = new Mutex();
   let ownTopics: Topic[] | null = null;
-  let watched = new Set<string>();
+  let watched = new Set<Topic>();
   let commandCount = 0;
   let answeredPing = true;
 
@@ -52,19 +53,32 @@ export function serveConnection({ exchange, hub, authenticate }: LiveContext, so
     send([socket], { type: 'Connected', now: now() });
   }
 
-  async function watch(lotIds: string[]): Promise<void> {
-    const added = lotIds.filter((id) => !watched.has(id));
-    for (const id of watched) hub.leave(`lot:${id}`, socket);
-    watched = new Set(lotIds);
-    for (const id of watched) hub.join(`lot:${id}`, socket);
-    // A lot may have changed between the client's fetch and this command.
-    for (const lot of await findPublishedStates(exchange.db, added)) send([socket], { type: 'LotChanged', lot });
+  async function watch({ lotIds, requestIds }: { lotIds: string[]; requestIds: string[] }): Promise<void> {
+    const before = watched;
+    watched = new Set([
+      ...lotIds.map((id) => `lot:${id}` as const),
+      ...requestIds.map((id) => `request:${id}` as const),
+    ]);
+    for (const topic of before) hub.leave(topic, socket);
+    for (const topic of watched) hub.join(topic, socket);
+
+    // Something may have changed between the client's fetch and this command.
+    const lots = await findPublishedStates(
+      exchange.db,
+      lotIds.filter((id) => !before.has(`lot:${id}`)),
+    );
+    const requests = await findRequestVersions(
+      exchange.db,
+      requestIds.filter((id) => !before.has(`request:${id}`)),
+    );
+    for (const lot of lots) send([socket], { type: 'LotChanged', lot });
+    for (const request of requests) send([socket], { type: 'RequestChanged', ...request });
   }
 
   async function obey(command: LiveCommand): Promise<void> {
     if (socket.readyState !== socket.OPEN) return;
     if (command.type === 'Authenticate' && ownTopics === null) return admit(command.token);
-    if (command.type === 'Watch' && ownTopics !== null) return watch(command.lotIds);
+    if (command.type === 'Watch' && ownTopics !== null) return watch(command);
     socket.close(CLOSE_POLICY_VIOLATION);
   }
 
@@ -86,8 +100,7 @@ export function serveConnection({ exchange, hub, authenticate }: LiveContext, so
     clearInterval(heartbeat);
     // In turn, because a command that is under way may still join a topic.
     void inOrder.runExclusive(() => {
-      for (const topic of ownTopics ?? []) hub.leave(topic, socket);
-      for (const id of watched) hub.leave(`lot:${id}`, socket);
+      for (const topic of [...(ownTopics ?? []), ...watched]) hub.leave(topic, socket);
     });
   });
 }

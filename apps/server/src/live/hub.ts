@@ -2,7 +2,7 @@ import { CLOSE_SIGNED_OUT, type LiveEvent } from '@horti/core';
 import type { WebSocket } from 'ws';
 import type { Announcement, Topic } from '../platform/index.ts';
 
-const LOT_UPDATE_EVERY_MS = 100;
+const STATE_EVERY_MS = 100;
 
 /** A reader this far behind is dropped. It reconnects and refetches, which costs us nothing to wait for. */
 const MAX_UNSENT_BYTES = 256 * 1024;
@@ -10,8 +10,8 @@ const MAX_UNSENT_BYTES = 256 * 1024;
 /** This node's sockets, by the topics that they hear. */
 export class Hub {
   readonly #listeners = new Map<Topic, Set<WebSocket>>();
-  /** Lots that sent within the last interval, with the newest state that waits for the next. */
-  readonly #coolingLots = new Map<Topic, LiveEvent | null>();
+  /** Lots and requests that sent within the last interval, with the newest state that waits for the next. */
+  readonly #cooling = new Map<Topic, LiveEvent | null>();
 
   join(topic: Topic, socket: WebSocket): void {
     this.#listeners.set(topic, (this.#listeners.get(topic) ?? new Set()).add(socket));
@@ -32,11 +32,11 @@ export class Hub {
 
     if (event.type === 'SignedOut') {
       for (const socket of sockets) socket.close(CLOSE_SIGNED_OUT);
-    } else if (this.#coolingLots.has(topic)) {
-      this.#coolingLots.set(topic, event);
+    } else if (this.#cooling.has(topic)) {
+      this.#cooling.set(topic, event);
     } else {
       send(sockets, event);
-      if (topic.startsWith('lot:')) this.#coolDown(topic);
+      if (event.type === 'RequestChanged' || topic.startsWith('lot:')) this.#coolDown(topic);
     }
   }
 
@@ -46,12 +46,12 @@ export class Hub {
   }
 
   #coolDown(topic: Topic): void {
-    this.#coolingLots.set(topic, null);
+    this.#cooling.set(topic, null);
     setTimeout(() => {
-      const event = this.#coolingLots.get(topic);
-      this.#coolingLots.delete(topic);
+      const event = this.#cooling.get(topic);
+      this.#cooling.delete(topic);
       if (event) this.deliver({ topic, event });
-    }, LOT_UPDATE_EVERY_MS);
+    }, STATE_EVERY_MS);
   }
 }
 

@@ -6,14 +6,16 @@ import {
   minimumBidCents,
   type Notice,
   pricePerKgCents,
+  unitKgOf,
   unitOf,
 } from '@horti/core';
 import type { Row } from '../database/index.ts';
+import { approximatePlace } from '../places/index.ts';
 import type { LotRow } from './lot-rows.ts';
 
 export function toLot(lot: LotRow, viewerId: string): Lot {
   const isSeller = lot.sellerId === viewerId;
-  const place = isSeller ? (degrees: number): number => degrees : approximate;
+  const place = { lat: lot.lat, lng: lot.lng, label: lot.placeLabel };
   return {
     ...toLotState(lot),
     sellerId: lot.sellerId,
@@ -24,8 +26,8 @@ export function toLot(lot: LotRow, viewerId: string): Lot {
     ripeness: lot.ripeness,
     listedQuantity: fromThousandths(lot.listedThousandths),
     unit: lot.unit,
-    unitKg: unitKgOf(lot),
-    location: { lat: place(lot.lat), lng: place(lot.lng), label: lot.placeLabel },
+    unitKg: unitKgOf(lot.unit),
+    location: isSeller ? place : approximatePlace(place),
     pickupFrom: lot.pickupFrom.toISOString(),
     pickupTo: lot.pickupTo.toISOString(),
     photoKeys: lot.photoKeys,
@@ -70,13 +72,4 @@ export function toLotState(lot: Row<'lots'>): LotState {
 /** The subject and goods of any notice about this lot. */
 export function aboutLot({ id, commodityName, variety }: LotRow): Pick<Notice, 'subject' | 'goods'> {
   return { subject: { type: 'lot', id }, goods: { commodityName, variety } };
-}
-
-export function unitKgOf({ unit }: LotRow): string {
-  return fromThousandths(BigInt(unitOf(unit).grams));
-}
-
-/** A tenth of a degree is about 10 km: the district, not the farm. */
-function approximate(degrees: number): number {
-  return Math.round(degrees * 10) / 10;
 }

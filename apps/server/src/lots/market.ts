@@ -18,14 +18,21 @@ export function browseMarket(
   viewer: Actor,
   query: MarketFilter & PageQuery,
 ): Promise<Page<Lot>> {
-  const { commodityId, region, mode, sizeSource } = query;
+  return fetchPage(selectMarket(db, query, clock.now()), { by: 'marketSeq', direction: 'desc' }, query, (lot) =>
+    toLot(lot, viewer.id),
+  );
+}
+
+/** The lots on sale that match a filter. */
+export function selectMarket(db: Db, filter: MarketFilter, now: Date): ReturnType<typeof selectLots> {
+  const { commodityId, region, mode, sizeSource } = filter;
   let lots = selectLots(db)
     .where('status', '=', 'open')
-    .where('endsAt', '>', clock.now())
+    .where('endsAt', '>', now)
     .where((eb) => eb.and({ commodityId, region, mode, sizeSource }));
-  if (query.grade !== undefined) lots = lots.where('grade', 'in', query.grade.split(','));
-  for (const stem of searchStems(query.q ?? '')) lots = lots.where('searchText', 'like', `% ${stem}%`);
-  return fetchPage(lots, { by: 'marketSeq', direction: 'desc' }, query, (lot) => toLot(lot, viewer.id));
+  if (filter.grade !== undefined) lots = lots.where('grade', 'in', filter.grade.split(','));
+  for (const stem of searchStems(filter.q ?? '')) lots = lots.where('searchText', 'like', `% ${stem}%`);
+  return lots;
 }
 
 export function listOwnLots(db: Db, sellerId: string, page: PageQuery): Promise<Page<Lot>> {

@@ -11,9 +11,12 @@ import {
 import { sql } from 'kysely';
 import { loadReport } from '../grading/index.ts';
 import { publishPhotos } from '../media/index.ts';
-import type { Tx } from '../platform/index.ts';
+import type { Queue, Tx } from '../platform/index.ts';
 import { changeLot, moveLot } from './lot-changes.ts';
 import type { LotRow } from './lot-rows.ts';
+
+export const lotPublished: Queue<{ lotId: string }> = { name: 'lot-published' };
+export const priceDropped: Queue<{ lotId: string }> = { name: 'price-dropped' };
 
 export async function publishLot(tx: Tx, lot: LotRow): Promise<LotRow | Refusal> {
   const now = tx.now();
@@ -25,6 +28,7 @@ export async function publishLot(tx: Tx, lot: LotRow): Promise<LotRow | Refusal>
 
   const { annotatedKeys } = await loadReport(tx.db, lot.reportId);
   await publishPhotos(tx.db, [...lot.photoKeys, ...annotatedKeys]);
+  await tx.enqueue(lotPublished, { lotId: lot.id });
   const searchable = [...Object.values(lot.commodityName), lot.variety, lot.placeLabel, lot.sellerName];
   return moveLot(
     tx,
@@ -46,7 +50,9 @@ export async function repriceLot(tx: Tx, lot: LotRow, pricePerUnit: string): Pro
   if (lot.bidCount > 0) return refuse('auction_has_bids');
   const priceCents = toCents(pricePerUnit);
   const totalError = checkTotal(lot.remainingThousandths, priceCents);
-  return totalError ? refuseField('pricePerUnit', totalError) : changeLot(tx, lot, { priceCents });
+  if (totalError) return refuseField('pricePerUnit', totalError);
+  if (priceCents < lot.priceCents) await tx.enqueue(priceDropped, { lotId: lot.id });
+  return changeLot(tx, lot, { priceCents });
 }
 
 export async function withdrawLot(tx: Tx, lot: LotRow): Promise<LotRow | Refusal> {

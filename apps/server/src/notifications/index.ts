@@ -1,2 +1,3 @@
+export { expoPushSender } from './expo-push.ts';
 export { notifications } from './feature.ts';
 export { type Delivery, notify } from './inbox.ts';

@@ -172,7 +172,7 @@ test('case 9: money that comes after a cancellation is refunded, and does not ta
 
   expect(await now()).toMatchObject({
     status: 'cancelled',
-    pickupAddress: null,
+    address: null,
     escrow: { ...NOTHING, paidIn: '3640.00', refunded: '3640.00' },
   });
   expect(await buyer.get(`/api/lots/${lot.id}`)).toMatchObject({ status: 'open', quantity: '80' });

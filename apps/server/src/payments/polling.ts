@@ -1,5 +1,6 @@
 import { after, MINUTE_MS, SECOND_MS } from '@horti/core';
 import type { Charge, Deadline, Exchange } from '../platform/index.ts';
+import { restoreRequest } from '../requests/index.ts';
 import { cancelIfUnpaid } from '../trades/index.ts';
 import { applyCharge } from './charges.ts';
 
@@ -57,7 +58,10 @@ export const unpaidCancellation: Deadline = {
       .where('status', '=', 'pending')
       .execute();
     for (const { id } of pending) await cancelPayment(exchange, id);
-    await exchange.transact((tx) => cancelIfUnpaid(tx, tradeId));
+    await exchange.transact(async (tx) => {
+      const cancelled = await cancelIfUnpaid(tx, tradeId);
+      if (cancelled) await restoreRequest(tx, cancelled);
+    });
   },
 };
 

@@ -1,7 +1,7 @@
 import type { LiveEvent } from '@horti/core';
 import type { Logger } from 'pino';
 import type { Db } from '../database/index.ts';
-import type { AssayEngine, Clock, CodeSender, MediaStore, PaymentProvider } from './outside.ts';
+import type { AssayEngine, Clock, CodeSender, MediaStore, PaymentProvider, PushSender } from './outside.ts';
 import type { Secrets } from './secrets.ts';
 import type { Settings } from './settings.ts';
 
@@ -16,31 +16,39 @@ export interface Exchange {
   mediaStore: MediaStore;
   assayEngine: AssayEngine;
   paymentProvider: PaymentProvider;
+  /** Null unless the operator has turned push on. */
+  pushSender: PushSender | null;
   transact<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   /** Hears what any node announces. `onGap` says that some announcements may have been missed. */
   listen(onAnnouncement: (announcement: Announcement) => void, onGap: () => void): Promise<void>;
 }
 
-/** One transaction. Its jobs and announcements go out only if it commits. Lock in this order: user, lot, trade. */
+/** One transaction. Its jobs and announcements go out only if it commits. Lock order: user, lot, trade, request. */
 export interface Tx {
   db: Db;
   settings: Settings;
   /** Read it after taking locks: a deadline may have passed while waiting for them. */
   now(): Date;
-  enqueue<Data extends object>(job: Job<Data>, data: Data): Promise<void>;
+  enqueue<Data extends object>(queue: Queue<Data>, data: Data): Promise<void>;
   announce(topic: Topic, event: Announcement['event']): void;
 }
 
-export type Topic = `user:${string}` | `session:${string}` | `lot:${string}` | 'operators' | 'everyone';
+export type Topic =
+  `user:${string}` | `session:${string}` | `lot:${string}` | `request:${string}` | 'operators' | 'everyone';
 
 export interface Announcement {
   topic: Topic;
   event: LiveEvent | { type: 'SignedOut' };
 }
 
-/** Work to do soon. It is retried if it throws, so it must be safe to run twice. */
-export interface Job<Data extends object> {
+/** A feature can declare a queue and leave its job to another that builds on it. */
+export interface Queue<Data extends object> {
   name: string;
+  run?(exchange: Exchange, data: Data): Promise<void>;
+}
+
+/** Work to do soon. It is retried if it throws, so it must be safe to run twice. */
+export interface Job<Data extends object> extends Queue<Data> {
   concurrency: number;
   run(exchange: Exchange, data: Data): Promise<void>;
 }

@@ -54,3 +54,14 @@ export interface PaymentProvider {
   /** News from the provider is only a hint to look the charge up, so late or repeated news is harmless. */
   onChargeChanged(listener: (paymentId: string) => Promise<void>): void;
 }
+
+export interface PushSender {
+  /** The most that one `send` takes. */
+  batchSize: number;
+  /** One result for each push, in order. */
+  send(
+    pushes: { token: string; title: string; body: string; data: Record<string, unknown> }[],
+  ): Promise<({ ticketId: string } | { isDeviceGone: boolean })[]>;
+  /** The tickets whose receipts say that their device no longer takes pushes. */
+  findGoneDevices(ticketIds: string[]): Promise<string[]>;
+}

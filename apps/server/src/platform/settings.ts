@@ -10,6 +10,7 @@ export interface Settings {
   databaseUrl: string | null;
   feeBasisPoints: number;
   logLevel: 'debug' | 'info';
+  push: { accessToken: string | undefined } | null;
 }
 
 /** Apart, so that trying the demo leaves the real exchange empty. */
@@ -26,6 +27,8 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   HORTI_FEE_BASIS_POINTS: z.coerce.number().int().min(0).max(2000).default(0),
+  HORTI_PUSH: z.enum(['off', 'expo']).default('off'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   HORTI_LOG: z.enum(['debug', 'info']).default('info'),
 });
 
@@ -46,6 +49,7 @@ export function readSettings(
     dataFolder: resolve(parsed.data.HORTI_DATA ?? flags.defaultDataFolder),
     databaseUrl: parsed.data.DATABASE_URL ?? null,
     feeBasisPoints: parsed.data.HORTI_FEE_BASIS_POINTS,
+    push: parsed.data.HORTI_PUSH === 'expo' ? { accessToken: parsed.data.EXPO_ACCESS_TOKEN } : null,
     logLevel: parsed.data.HORTI_LOG,
   };
   if (settings.mode === 'production') refuseStandIns(settings);

@@ -25,9 +25,9 @@ export function createTransactions(
           settings,
           now: () => clock.now(),
           announce: (topic, event) => announcements.push(JSON.stringify({ topic, event } satisfies Announcement)),
-          async enqueue(job, data) {
-            await jobs.add(transaction, job.name, data);
-            enqueued.add(job.name);
+          async enqueue(queue, data) {
+            await jobs.add(transaction, queue.name, data);
+            enqueued.add(queue.name);
           },
         };
         const answer = await work(tx);

@@ -98,3 +98,32 @@ export async function paidTrade(market, lotChanges) {
   await story.buyer.ok('POST', `${story.path}/payments`, byCard());
   return story;
 }
+
+/** A request for 100 boxes of grade B apples at up to R$ 50.00, open for two days. */
+export function postRequest(market, buyer, changes) {
+  return buyer.ok('POST', '/api/requests', {
+    commodityId: 'apple',
+    minGrade: 'B',
+    quantity: '100',
+    unit: 'box_18kg',
+    ceilingPrice: '50.00',
+    deliveryLocation: { lat: -23.5475, lng: -46.63611, label: 'São Paulo, SP' },
+    deliveryAddress: 'Sample Avenue, dock 2',
+    endsAt: market.in(2 * DAY_MS),
+    allowsSeveralAwards: true,
+    ...changes,
+  });
+}
+
+/** A new seller with a lot on sale, and that seller's offer of it. */
+export async function newOffer(market, request, quantity, pricePerUnit, lotChanges) {
+  const seller = await approvedTrader(market);
+  const lot = await openLot(market, seller, lotChanges);
+  const { offers } = await seller.ok('POST', `/api/requests/${request.id}/offers`, {
+    lotId: lot.id,
+    quantity,
+    pricePerUnit,
+    transitHours: 24,
+  });
+  return { seller, lot, offer: offers[0] };
+}

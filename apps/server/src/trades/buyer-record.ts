@@ -27,9 +27,15 @@ export async function findBuyerRecords(db: Db, buyerIds: readonly string[]): Pro
 
 /** Why this buyer may not commit to this lot, whether by buying or by bidding. */
 export function refuseBuyer(buyer: Actor, record: BuyerRecord, lot: LotRow): Refusal | null {
-  const isSameCompany =
-    buyer.taxId !== null && lot.sellerTaxId !== null && taxRoot(buyer.taxId) === taxRoot(lot.sellerTaxId);
-  if (buyer.id === lot.sellerId || isSameCompany) return refuse('own_lot');
+  if (isSameParty(buyer, lot)) return refuse('own_lot');
   if (lot.mode === 'auction' && record.defaultedLotIds.includes(lot.id)) return refuse('bidder_barred');
   return record.unpaidCount >= MAX_UNPAID_TRADES ? refuse('too_many_unpaid', { limit: MAX_UNPAID_TRADES }) : null;
+}
+
+/** The same account, the same tax id, or two branches of one company. */
+export function isSameParty(buyer: Pick<Actor, 'id' | 'taxId'>, { sellerId, sellerTaxId }: LotRow): boolean {
+  return (
+    buyer.id === sellerId ||
+    (buyer.taxId !== null && sellerTaxId !== null && taxRoot(buyer.taxId) === taxRoot(sellerTaxId))
+  );
 }

@@ -45,18 +45,13 @@ export async function findVisibleTrade(db: Db, viewer: Actor, id: string): Promi
 export async function showTrade(db: Db, viewer: Actor, trade: TradeRow | Refusal): Promise<Trade | Refusal> {
   if (isRefusal(trade)) return trade;
   const isPaid = trade.paymentRef !== null;
-  const lot = await db
-    .selectFrom('lots')
-    .select('pickupAddress')
-    .where('id', '=', trade.lotId)
-    .executeTakeFirstOrThrow();
   const payments = db.selectFrom('payments').selectAll().where('tradeId', '=', trade.id).orderBy('seq', 'desc');
 
   return {
     ...toSummary(trade),
     buyer: await findParty(db, trade.buyerId, isPaid),
     seller: await findParty(db, trade.sellerId, isPaid),
-    pickupAddress: isPaid ? lot.pickupAddress : null,
+    address: isPaid ? await findAddress(db, trade) : null,
     timeline: await findTimeline(db, trade.id),
     escrow: await findEscrow(db, trade.id),
     payments: viewer.id === trade.buyerId ? (await payments.execute()).map(toPayment) : [],
@@ -89,10 +84,10 @@ export function toPayment({
 }
 
 function toSummary(trade: TradeRow): TradeSummary {
-  const { id, lotId, buyerId, sellerId, currency, contractHash, status, paymentRef, photoKey } = trade;
+  const { id, lotId, requestId, buyerId, sellerId, currency, contractHash, status, paymentRef, photoKey } = trade;
   const terms = termsOf(trade);
   return {
-    ...{ id, lotId, buyerId, sellerId, currency, contractHash, status, paymentRef, photoKey, terms },
+    ...{ id, lotId, requestId, buyerId, sellerId, currency, contractHash, status, paymentRef, photoKey, terms },
     number: Number(trade.seq),
     quantity: terms.quantity,
     pricePerUnit: terms.pricePerUnit,
@@ -110,6 +105,18 @@ async function findParty(db: Db, userId: string, showsContact: boolean): Promise
     .$narrowType<{ tradingName: string; name: string }>()
     .executeTakeFirstOrThrow();
   return { ...names, contact: showsContact ? authId : null };
+}
+
+async function findAddress(db: Db, { lotId, requestId }: TradeRow): Promise<string> {
+  const found =
+    requestId === null
+      ? db.selectFrom('lots').select('pickupAddress as address').where('id', '=', lotId).executeTakeFirstOrThrow()
+      : db
+          .selectFrom('requests')
+          .select('deliveryAddress as address')
+          .where('id', '=', requestId)
+          .executeTakeFirstOrThrow();
+  return (await found).address;
 }
 
 async function findTimeline(db: Db, tradeId: string): Promise<Trade['timeline']> {

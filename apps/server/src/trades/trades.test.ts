@@ -104,10 +104,10 @@ test('a trade is private, and contact and address come only with payment', async
   const { seller, buyer, path, now } = await newTrade(market);
   for (const suffix of ['', '/contract'])
     expect((await (await market.signIn()).call('GET', path + suffix)).status).toBe(404);
-  expect(await now()).toMatchObject({ seller: { name: 'Sample Trader Ltda', contact: null }, pickupAddress: null });
+  expect(await now()).toMatchObject({ seller: { name: 'Sample Trader Ltda', contact: null }, address: null });
 
   await buyer.ok('POST', `${path}/payments`, byCard());
-  expect(await now()).toMatchObject({ seller: { contact: seller.user.authId }, pickupAddress: 'Sample Road, km 4' });
+  expect(await now()).toMatchObject({ seller: { contact: seller.user.authId }, address: 'Sample Road, km 4' });
   expect((await seller.get(path)).payments).toEqual([]);
   expect(JSON.stringify(await now())).not.toContain('98765-4');
   expect((await seller.get('/api/trades?side=buyer')).items).toEqual([]);

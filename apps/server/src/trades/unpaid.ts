@@ -3,10 +3,10 @@ import { lockUser } from '../auth/index.ts';
 import { lockLot, returnStock } from '../lots/index.ts';
 import { notify } from '../notifications/index.ts';
 import type { Tx } from '../platform/index.ts';
-import { aboutTrade, lockTrade, moveTrade } from './trade-rows.ts';
+import { aboutTrade, lockTrade, moveTrade, type TradeRow } from './trade-rows.ts';
 
 /** Call it only after asking the provider, which may hold a payment that we have not heard of. */
-export async function cancelIfUnpaid(tx: Tx, tradeId: string): Promise<void> {
+export async function cancelIfUnpaid(tx: Tx, tradeId: string): Promise<TradeRow | null> {
   const { buyerId, lotId } = await tx.db
     .selectFrom('trades')
     .select(['buyerId', 'lotId'])
@@ -16,15 +16,16 @@ export async function cancelIfUnpaid(tx: Tx, tradeId: string): Promise<void> {
   const lot = await lockLot(tx, lotId);
   const trade = await lockTrade(tx, tradeId);
   invariant(lot, 'a trade has a lot');
-  if (trade.status !== 'awaiting_payment' || trade.payBy > tx.now()) return;
+  if (trade.status !== 'awaiting_payment' || trade.payBy > tx.now()) return null;
 
-  await moveTrade(tx, trade, 'cancelled', { cause: 'unpaid' }, { defaultedAt: tx.now() });
-  await returnStock(tx, lot, trade.quantityThousandths);
+  const cancelled = await moveTrade(tx, trade, 'cancelled', { cause: 'unpaid' }, { defaultedAt: tx.now() });
+  await returnStock(tx, lot, trade.stockThousandths);
   await suspendRepeatDefaulter(tx, buyerId);
   await notify(
     tx,
     [buyerId, trade.sellerId].map((userId) => ({ userId, kind: 'trade_cancelled', ...aboutTrade(trade) })),
   );
+  return cancelled;
 }
 
 /** The suspension lasts until the earlier of the defaults is forgotten. */

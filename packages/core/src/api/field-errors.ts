@@ -21,6 +21,7 @@ const FIELD_ERRORS = {
   not_positive: { en: 'This must be more than zero.', pt: 'O valor precisa ser maior que zero.' },
   not_a_date: { en: 'Choose a valid date and time.', pt: 'Escolha uma data e hora válidas.' },
   in_the_past: { en: 'Choose a time that has not passed yet.', pt: 'Escolha um horário que ainda não passou.' },
+  beyond_a_month: { en: 'Choose a time within 30 days.', pt: 'Escolha um horário nos próximos 30 dias.' },
   ends_before_start: { en: 'The end must come after the start.', pt: 'O fim precisa ser depois do início.' },
   ends_after_pickup: {
     en: 'The auction must end before the pickup window does.',

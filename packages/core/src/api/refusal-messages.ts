@@ -1,5 +1,5 @@
 import type { Locale, Localized } from '../locale.ts';
-import { formatDecimal, formatMoney, formatQuantity } from '../money/format.ts';
+import { formatDecimal, formatMoney, formatQuantity, formatUnit } from '../money/format.ts';
 import type { Currency } from '../money/money.ts';
 import { describeFieldError, type FieldErrors } from './field-errors.ts';
 
@@ -182,6 +182,58 @@ export const REFUSALS = {
   bidder_barred: plain(403, {
     en: 'You won this lot before and did not pay, so you cannot bid on it again.',
     pt: 'Você já arrematou este lote e não pagou, por isso não pode dar novos lances nele.',
+  }),
+
+  request_closed: plain(409, { en: 'This request has closed.', pt: 'Este pedido já foi encerrado.' }),
+  too_many_requests: withFigures<{ limit: number }>(429, {
+    en: ({ limit }) => `You have ${limit} open requests. Cancel one before posting another.`,
+    pt: ({ limit }) => `Você tem ${limit} pedidos abertos. Cancele um antes de publicar outro.`,
+  }),
+  above_ceiling: withFigures<{ ceilingPrice: string; currency: Currency }>(422, {
+    en: (f) => `The buyer pays at most ${formatMoney(f.ceilingPrice, f.currency, 'en')}.`,
+    pt: (f) => `O comprador paga no máximo ${formatMoney(f.ceilingPrice, f.currency, 'pt')}.`,
+  }),
+  offer_not_better: withFigures<{ pricePerUnit: string; currency: Currency }>(409, {
+    en: (f) =>
+      `You already offer this lot at ${formatMoney(f.pricePerUnit, f.currency, 'en')}. To ask for more, withdraw that offer.`,
+    pt: (f) =>
+      `Você já oferece este lote por ${formatMoney(f.pricePerUnit, f.currency, 'pt')}. Para pedir mais, retire essa oferta.`,
+  }),
+  more_than_requested: withFigures<{ wanted: string; unit: string }>(409, {
+    en: (f) => `The buyer still wants only ${formatQuantity(f.wanted, f.unit, 'en')}.`,
+    pt: (f) => `O comprador só precisa de ${formatQuantity(f.wanted, f.unit, 'pt')}.`,
+  }),
+  whole_request_only: withFigures<{ wanted: string; unit: string }>(422, {
+    en: (f) => `The buyer wants all ${formatQuantity(f.wanted, f.unit, 'en')} from one seller.`,
+    pt: (f) => `O comprador quer tudo de um só vendedor: ${formatQuantity(f.wanted, f.unit, 'pt')}.`,
+  }),
+  splits_lot_unit: withFigures<{ unit: string }>(422, {
+    en: ({ unit }) => `This weight does not divide evenly into your lot's unit, the ${formatUnit(unit, 'en')}.`,
+    pt: ({ unit }) => `Este peso não dá uma conta exata na unidade do seu lote: ${formatUnit(unit, 'pt')}.`,
+  }),
+  lot_not_published: plain(409, {
+    en: 'Publish this lot to offer it.',
+    pt: 'Publique este lote para poder oferecê-lo.',
+  }),
+  lot_at_auction: plain(409, {
+    en: 'A lot at auction cannot back an offer.',
+    pt: 'Um lote em leilão não pode ser oferecido.',
+  }),
+  lot_grade_too_low: plain(409, {
+    en: 'This lot is below the grade asked for.',
+    pt: 'Este lote está abaixo da classe pedida.',
+  }),
+  lot_too_small: plain(409, {
+    en: 'This lot is too small to fill the request alone.',
+    pt: 'Este lote não basta para atender o pedido sozinho.',
+  }),
+  offer_not_active: plain(409, {
+    en: 'This offer was changed or withdrawn, or has lapsed.',
+    pt: 'Esta oferta foi alterada, retirada ou caducou.',
+  }),
+  too_many_searches: withFigures<{ limit: number }>(429, {
+    en: ({ limit }) => `You have ${limit} saved searches. Delete one first.`,
+    pt: ({ limit }) => `Você tem ${limit} buscas salvas. Apague uma primeiro.`,
   }),
 
   buyer_only: plain(403, { en: 'Only the buyer can do this.', pt: 'Só o comprador pode fazer isso.' }),

@@ -1,4 +1,5 @@
 import { type Refusal, refuse } from '../api/refusal.ts';
+import { larger, smaller } from '../money/compare.ts';
 import { fromCents } from '../money/decimal.ts';
 import { MAX_TOTAL_CENTS } from '../money/money.ts';
 import { SECOND_MS } from '../time.ts';
@@ -85,12 +86,4 @@ function contest(
   const cents = larger(openingCents, smaller(ceilingCents, leader.maximumCents + incrementCents));
   const lastStand = leader.maximumCents > leader.cents ? [defence(leader.maximumCents)] : [];
   return { leader: { buyerId, cents, maximumCents: ceilingCents }, placed: [...lastStand, by(cents)] };
-}
-
-function smaller(a: bigint, b: bigint): bigint {
-  return a < b ? a : b;
-}
-
-function larger(a: bigint, b: bigint): bigint {
-  return a > b ? a : b;
 }

@@ -1,4 +1,5 @@
 import { invariant } from '../invariant.ts';
+import { fromThousandths } from './decimal.ts';
 
 /** A unit's id states its net weight: `kg`, `t`, or a pack such as `box_20kg` or `sack_25kg`. */
 export const UNIT_PATTERN = /^(?:kg|t|(box|sack)_([1-9]\d{0,3})kg)$/;
@@ -16,6 +17,11 @@ export function unitOf(id: string): Unit {
   const [, kind, kg] = UNIT_PATTERN.exec(id) ?? [];
   invariant(kind === 'box' || kind === 'sack', 'a unit id is checked before it is read');
   return { kind, grams: Number(kg) * 1000, isPack: true };
+}
+
+/** The net weight in kg, as a decimal string. */
+export function unitKgOf(unitId: string): string {
+  return fromThousandths(BigInt(unitOf(unitId).grams));
 }
 
 export function splitsAPack(quantityThousandths: bigint, unitId: string): boolean {

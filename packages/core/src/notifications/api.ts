@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { currency, decimal, done, id, pageOf, pageQuery, timestamp } from '../api/fields.ts';
 import { route } from '../api/route.ts';
-import { type Locale, localizedSchema } from '../locale.ts';
+import { LOCALES, type Locale, localizedSchema } from '../locale.ts';
 import { formatMoney } from '../money/format.ts';
 import { NOTICES, type NoticeText } from './notice-messages.ts';
 
@@ -10,7 +10,7 @@ export type NoticeKind = keyof typeof NOTICES;
 /** A notice holds facts, not sentences, so that each reader gets it in their own language. */
 const noticeSchema = z.object({
   kind: z.enum(Object.keys(NOTICES) as [NoticeKind, ...NoticeKind[]]),
-  subject: z.object({ type: z.enum(['profile', 'lot', 'trade']), id }),
+  subject: z.object({ type: z.enum(['profile', 'lot', 'trade', 'request']), id }),
   goods: z.object({ commodityName: localizedSchema, variety: z.string() }).optional(),
   money: z.object({ amount: decimal, currency }).optional(),
 });
@@ -23,7 +23,7 @@ export type Notification = z.output<typeof notificationSchema>;
 
 export function describeNotice({ kind, goods, money }: Notice, locale: Locale): NoticeText {
   return NOTICES[kind][locale]({
-    goods: goods ? `${goods.commodityName[locale]} ${goods.variety}` : '',
+    goods: goods ? `${goods.commodityName[locale]} ${goods.variety}`.trim() : '',
     amount: money ? formatMoney(money.amount, money.currency, locale) : '',
   });
 }
@@ -43,6 +43,14 @@ export const notificationsApi = {
     summary: 'How many notifications are unread',
     access: 'user',
     response: z.object({ count: z.number() }),
+  }),
+  registerDevice: route({
+    method: 'PUT',
+    path: '/api/push/device',
+    summary: "Send this session's notifications to a phone, if the exchange has push turned on",
+    access: 'user',
+    body: z.object({ token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/), locale: z.enum(LOCALES) }),
+    response: z.object({ isPushOn: z.boolean() }),
   }),
   markRead: route({
     method: 'POST',

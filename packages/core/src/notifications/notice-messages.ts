@@ -49,6 +49,56 @@ export const NOTICES = {
     en: ({ goods }) => ['Auction reopened', `${goods} was not paid for and is open to new bids.`],
     pt: ({ goods }) => ['Leilão reaberto', `${goods}: o vencedor não pagou, e o lote aceita novos lances.`],
   },
+  auction_ending: {
+    en: ({ goods }) => ['Auction ends soon', `${goods}, which you are watching, closes within 15 minutes.`],
+    pt: ({ goods }) => ['Leilão terminando', `${goods}, que você acompanha, fecha em até 15 minutos.`],
+  },
+  price_dropped: {
+    en: ({ goods, amount }) => ['Price dropped', `${goods}, which you are watching, is now ${amount}.`],
+    pt: ({ goods, amount }) => ['O preço baixou', `${goods}, que você acompanha, agora custa ${amount}.`],
+  },
+  search_matched: {
+    en: ({ goods }) => ['New lot for your search', `${goods} is now on the market.`],
+    pt: ({ goods }) => ['Novo lote para a sua busca', `${goods} acabou de entrar no mercado.`],
+  },
+  request_posted: {
+    en: ({ goods }) => ['A buyer wants what you have', `${goods}: one of your lots qualifies. Make an offer.`],
+    pt: ({ goods }) => ['Há comprador para o seu produto', `${goods}: um lote seu atende ao pedido. Faça uma oferta.`],
+  },
+  offer_received: {
+    en: ({ goods, amount }) => ['New lowest offer', `${goods} is offered to you at ${amount}.`],
+    pt: ({ goods, amount }) => ['Nova menor oferta', `${goods}: você recebeu uma oferta de ${amount}.`],
+  },
+  undercut: {
+    en: ({ goods, amount }) => ['Your offer no longer leads', `${goods}: the lowest offer is now ${amount}.`],
+    pt: ({ goods, amount }) => ['Sua oferta foi superada', `${goods}: a menor oferta agora é ${amount}.`],
+  },
+  offer_awarded: {
+    en: ({ goods, amount }) => [
+      'Your offer was accepted',
+      `${goods} for ${amount}. Wait for the payment before shipping.`,
+    ],
+    pt: ({ goods, amount }) => [
+      'Sua oferta foi aceita',
+      `${goods} por ${amount}. Aguarde o pagamento antes de enviar.`,
+    ],
+  },
+  offer_lapsed: {
+    en: ({ goods }) => ['Your offer lapsed', `${goods}: it no longer fits your lot, or what the buyer still wants.`],
+    pt: ({ goods }) => ['Sua oferta caducou', `${goods}: ela não cabe mais no seu lote ou no que falta do pedido.`],
+  },
+  offer_lost: {
+    en: ({ goods }) => ['Request ended', `${goods}: your offer was not accepted.`],
+    pt: ({ goods }) => ['Pedido encerrado', `${goods}: sua oferta não foi aceita.`],
+  },
+  award_due: {
+    en: ({ goods }) => ['Choose an offer', `${goods}: offers have stopped. You have 24 hours to accept one.`],
+    pt: ({ goods }) => ['Escolha uma oferta', `${goods}: as ofertas terminaram. Você tem 24 horas para aceitar uma.`],
+  },
+  request_closed: {
+    en: ({ goods }) => ['Request closed', `${goods}: your request closed with no offer accepted.`],
+    pt: ({ goods }) => ['Pedido encerrado', `${goods}: seu pedido terminou sem oferta aceita.`],
+  },
   payment_due: {
     en: ({ goods, amount }) => ['Payment due soon', `${goods}: pay ${amount}, or the trade will be cancelled.`],
     pt: ({ goods, amount }) => ['Pagamento vence em breve', `${goods}: pague ${amount} ou o negócio será cancelado.`],

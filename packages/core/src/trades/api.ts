@@ -43,7 +43,7 @@ export const contractSchema = z
     fee: decimal,
     feeBasisPoints: z.number(),
     delivery: z.object({
-      kind: z.literal('pickup'),
+      kind: z.enum(['pickup', 'delivered']),
       place: z.string(),
       from: timestamp,
       to: timestamp,
@@ -60,6 +60,7 @@ const tradeSummarySchema = z.object({
   id,
   number: z.number().meta({ description: 'A short reference to quote.' }),
   lotId: id,
+  requestId: id.nullable(),
   buyerId: id,
   sellerId: id,
   quantity: decimal,
@@ -98,7 +99,10 @@ export const tradeSchema = tradeSummarySchema
   .extend({
     buyer: partySchema,
     seller: partySchema,
-    pickupAddress: z.string().nullable().meta({ description: 'Null until the trade is paid.' }),
+    address: z
+      .string()
+      .nullable()
+      .meta({ description: 'Of the pickup or the delivery. Null until the trade is paid.' }),
     timeline: z.array(z.object({ status: z.enum(TRADE_STATUSES), cause: z.enum(TRADE_CAUSES), at: timestamp })),
     escrow: escrowSchema,
     payments: z

@@ -30,6 +30,7 @@ export function tradeMayBecome(from: TradeStatus, to: TradeStatus): boolean {
 export const TRADE_CAUSES = [
   'purchase',
   'auction_won',
+  'award',
   'payment',
   'unpaid',
   'dispatch',

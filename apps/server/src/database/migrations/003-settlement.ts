@@ -7,7 +7,7 @@ create table trades (
   buyer_id uuid not null references users,
   seller_id uuid not null references users,
   status text not null,
-  quantity_thousandths bigint not null check (quantity_thousandths > 0),
+  stock_thousandths bigint not null check (stock_thousandths > 0),
   total_cents bigint not null check (total_cents > 0),
   currency text not null,
   contract text not null,

@@ -1,0 +1,46 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { unitOf } from '../money/units.ts';
+import { decideOffer, largestOffer } from './rules.ts';
+
+test('whatever the two units, an offer takes exactly its own weight from the lot, in whole packs', () => {
+  const unit = fc.constantFrom('kg', 't', 'box_18kg', 'box_20kg', 'sack_25kg');
+  let accepted = 0;
+  fc.assert(
+    fc.property(unit, unit, fc.bigInt({ min: 1n, max: 400n }), (requestUnit, lotUnit, halves) => {
+      const request = {
+        status: 'open',
+        endsAtMs: 1,
+        unit: requestUnit,
+        currency: 'BRL',
+        remainingThousandths: 10n ** 6n,
+        ceilingCents: 100n,
+        allowsSeveralAwards: true,
+      };
+      const offer = {
+        quantityThousandths: halves * 500n,
+        priceCents: 100n,
+        earlierPriceCents: null,
+        lot: { unit: lotUnit, remainingThousandths: 10n ** 9n },
+      };
+      const decision = decideOffer(request, offer, 0);
+      if (!decision.ok) return;
+      accepted++;
+      expect(decision.stockThousandths * BigInt(unitOf(lotUnit).grams)).toBe(
+        offer.quantityThousandths * BigInt(unitOf(requestUnit).grams),
+      );
+      if (unitOf(lotUnit).isPack) expect(decision.stockThousandths % 1000n).toBe(0n);
+    }),
+    { seed: 2027, numRuns: 500 },
+  );
+  expect(accepted).toBeGreaterThan(100);
+});
+
+test.each([
+  [['t', 60_000n], ['box_18kg', 150_000n], 2700n],
+  [['t', 1000n], ['box_18kg', 150_000n], 990n],
+  [['box_20kg', 100_000n], ['box_18kg', 25_000n], 18_000n],
+])('a request for %s can take from a lot of %s at most %s thousandths', (request, lot, most) => {
+  const balance = ([unit, remainingThousandths]) => ({ unit, remainingThousandths });
+  expect(largestOffer(balance(request), balance(lot))).toBe(most);
+});
