@@ -9,6 +9,7 @@ import { useIsWide, useTheme } from '../kit/index.ts';
 import { EditLotScreen, LotScreen, NewLotScreen } from '../lots/index.ts';
 import { NoticeToast } from '../notifications/index.ts';
 import { type StackParams, type TabName, type TabParams, UserContext, useSession, useUser } from '../platform/index.ts';
+import { NewRequestScreen, RequestScreen } from '../requests/index.ts';
 import { TradeScreen } from '../trades/index.ts';
 import { LiveSync } from './LiveSync.tsx';
 import { LINKING } from './linking.ts';
@@ -53,6 +54,8 @@ export function Navigation(): ReactNode {
               <Stack.Screen name="EditLot" component={EditLotScreen} />
               <Stack.Screen name="Report" component={ReportScreen} />
               <Stack.Screen name="Trade" component={TradeScreen} getId={({ params }) => params.id} />
+              <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+              <Stack.Screen name="Request" component={RequestScreen} getId={({ params }) => params.id} />
             </>
           ) : (
             <Stack.Screen name="SignIn" component={SignInScreen} />

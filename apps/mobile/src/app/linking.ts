@@ -11,6 +11,8 @@ export const LINKING: LinkingOptions<StackParams> = {
       Tabs: {
         screens: {
           Market: 'market',
+          Requests: 'requests',
+          Watching: 'watching',
           MyLots: 'my-lots',
           Trades: 'trades',
           KycQueue: 'console/kyc',
@@ -24,6 +26,8 @@ export const LINKING: LinkingOptions<StackParams> = {
       EditLot: 'lots/:id/edit',
       Report: 'reports/:id',
       Trade: 'trades/:id',
+      NewRequest: 'requests/new',
+      Request: 'requests/:id',
     },
   },
 };

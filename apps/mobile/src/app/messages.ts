@@ -2,6 +2,8 @@ import { defineMessages } from '../platform/index.ts';
 
 export const useMessages = defineMessages('app', {
   Market: { en: 'Market', pt: 'Mercado' },
+  Requests: { en: 'Requests', pt: 'Pedidos' },
+  Watching: { en: 'Watching', pt: 'Acompanhando' },
   MyLots: { en: 'My lots', pt: 'Meus lotes' },
   Trades: { en: 'Trades', pt: 'Negócios' },
   KycQueue: { en: 'Identity checks', pt: 'Cadastros' },

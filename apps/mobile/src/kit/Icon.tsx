@@ -10,9 +10,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Eye from 'lucide-react-native/icons/eye';
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -87,6 +89,7 @@ const ICONS = {
   print: Printer,
   qr: QrCode,
   report: FileText,
+  request: ClipboardList,
   retry: RefreshCw,
   ruler: Ruler,
   search: Search,
@@ -98,6 +101,7 @@ const ICONS = {
   truck: Truck,
   waiting: Hourglass,
   warning: TriangleAlert,
+  watch: Eye,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
 };

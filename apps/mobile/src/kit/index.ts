@@ -7,6 +7,7 @@ export { Chip, ChipGroup, ChipStrip, ChoiceField, type Option, Segments, Toggle 
 export { DateTimeField } from './DateTimeField';
 export { Field } from './Field.tsx';
 export { Icon, type IconName } from './Icon.tsx';
+export { LeaveGuard } from './LeaveGuard.tsx';
 export { Grow, Row, Stack } from './layout.tsx';
 export { lazyComponent } from './lazy-component.tsx';
 export { PagedList } from './PagedList.tsx';

@@ -1,7 +1,6 @@
 import { describeRefusal, isUnpublished, type Lot, lotsApi, MAX_LOT_PHOTOS, refuse } from '@horti/core';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Banner, Button, ConfirmSheet, FailureBanner, PendingScreen, Screen } from '../kit/index.ts';
+import { Banner, Button, FailureBanner, LeaveGuard, PendingScreen, Screen } from '../kit/index.ts';
 import { usePhotoUploads } from '../media/index.ts';
 import {
   type ScreenProps,
@@ -58,9 +57,7 @@ function ListingForm({ lot }: { lot?: Lot }): ReactNode {
     onChange: form.field('photoKeys').onChange,
   });
 
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(savedId === null && (form.isDirty || photos.isSending), ({ data }) => setLeaving(data.action));
-  // In an effect, so that the guard above has stood down first.
+  // In an effect, so that the guard below has stood down first.
   useEffect(() => {
     if (savedId !== null) navigation.popTo('Lot', { id: savedId });
   }, [savedId, navigation]);
@@ -83,17 +80,7 @@ function ListingForm({ lot }: { lot?: Lot }): ReactNode {
       <SizeFields form={form} />
       <SaleFields form={form} />
       <PickupFields form={form} />
-      {leaving && (
-        <ConfirmSheet
-          isDestructive
-          title={t('leaveTitle')}
-          body={t('leaveBody')}
-          confirmLabel={t('leave')}
-          cancelLabel={t('stay')}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      <LeaveGuard isOn={savedId === null && (form.isDirty || photos.isSending)} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { isUnpublished, type Lot, lotsApi } from '@horti/core';
 import type { ReactNode } from 'react';
+import { WatchToggle } from '../alerts/index.ts';
 import { AuctionStanding, BidHistory } from '../auctions/index.ts';
 import { ReportSummary } from '../grading/index.ts';
 import { PendingScreen, Screen } from '../kit/index.ts';
@@ -46,6 +47,7 @@ function LotDetail({ fetched }: { fetched: Lot }): ReactNode {
   );
   const aside = (
     <>
+      {!lot.own && lot.status === 'open' && <WatchToggle lot={lot} />}
       <PickupSection lot={lot} />
       {!lot.own && <SellerCard lot={lot} />}
     </>

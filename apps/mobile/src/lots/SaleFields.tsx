@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useCommodity } from '../catalogue/index.ts';
 import { ChoiceField, DateTimeField, MoneyField, Section, Segments, TextField, Toggle } from '../kit/index.ts';
 import { PlaceField } from '../places/index.ts';
-import { type Form, useLocale } from '../platform/index.ts';
-import { type ListingValues, readSum } from './listing-values.ts';
+import { type Form, readSum, useLocale } from '../platform/index.ts';
+import type { ListingValues } from './listing-values.ts';
 import { useMessages } from './messages.ts';
 import { SellerSum } from './SellerSum.tsx';
 
@@ -22,7 +22,8 @@ export function SaleFields({ form }: Props): ReactNode {
   const commodity = useCommodity(commodityId);
   const per = { unit: unit ? formatUnitKind(unit, locale) : t('anyUnit') };
   const units = unit ? formatUnit(unit, locale, 'many') : undefined;
-  const sum = readSum(form.values, locale);
+  const price = mode === 'spot' ? form.values.pricePerUnit : form.values.reservePrice;
+  const sum = unit ? readSum(form.values.quantity, price, locale) : null;
 
   return (
     <Section title={t('sale')}>

@@ -9,8 +9,6 @@ import {
   type LotMode,
   lotInput,
   type Place,
-  priceInput,
-  quantityInput,
   type Ripeness,
   type ScaleMark,
   writeTypedNumber,
@@ -94,13 +92,4 @@ export function readListing(values: ListingValues, locale: Locale): Checked<LotI
 /** A mark goes when its photo does. */
 export function marksInUse({ scaleMarks, photoKeys }: ListingValues): ScaleMark[] {
   return scaleMarks.filter(({ photoKey }) => photoKeys.includes(photoKey));
-}
-
-/** The figures to read back, as soon as they can be read and whatever the rest of the form holds. */
-export function readSum(values: ListingValues, locale: Locale): { quantity: string; pricePerUnit: string } | null {
-  const numbers = new TypedNumbers(locale);
-  const price = values.mode === 'spot' ? values.pricePerUnit : values.reservePrice;
-  const quantity = quantityInput.safeParse(numbers.quantity('quantity', values.quantity)).data;
-  const pricePerUnit = priceInput.safeParse(numbers.money('price', price)).data;
-  return values.unit && quantity && pricePerUnit ? { quantity, pricePerUnit } : null;
 }

@@ -177,8 +177,12 @@ export const useMessages = defineMessages('lots', {
   saveNew: { en: 'Save and grade', pt: 'Salvar e classificar' },
   saveEdit: { en: 'Save changes', pt: 'Salvar alterações' },
   photosSending: { en: 'Wait for the photos to arrive.', pt: 'Aguarde o envio das fotos.' },
-  leaveTitle: { en: 'Leave without saving?', pt: 'Sair sem salvar?' },
-  leaveBody: { en: 'What you filled in will be lost.', pt: 'O que você preencheu será perdido.' },
-  leave: { en: 'Leave', pt: 'Sair sem salvar' },
-  stay: { en: 'Keep editing', pt: 'Continuar editando' },
+
+  requests: { en: 'Requests', pt: 'Pedidos de compra' },
+  watching: { en: 'Watching', pt: 'Acompanhando' },
+  noWatched: { en: 'No watched lots', pt: 'Nenhum lote acompanhado' },
+  noWatchedBody: {
+    en: 'Watch a lot to hear when its price drops or its auction is about to end.',
+    pt: 'Acompanhe um lote para saber quando o preço baixar ou o leilão estiver terminando.',
+  },
 });

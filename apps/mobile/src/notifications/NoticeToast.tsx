@@ -17,6 +17,7 @@ import {
 import { useLiveEvent, useLocale } from '../platform/index.ts';
 import { NOTICE_ICONS, useOpenNotification } from './inbox.ts';
 import { useMessages } from './messages.ts';
+import { useDeviceNotices } from './use-device-notices';
 
 const SHOWN_MS = 6 * SECOND_MS;
 
@@ -30,6 +31,7 @@ export function NoticeToast(): ReactNode {
   const open = useOpenNotification();
   const [shown, setShown] = useState<Notification | null>(null);
 
+  useDeviceNotices(t('title'), open);
   useLiveEvent('Notified', ({ notification }) => {
     setShown(notification);
     AccessibilityInfo.announceForAccessibility(describeNotice(notification, locale).join('. '));

@@ -13,6 +13,17 @@ export const NOTICE_ICONS: Record<NoticeKind, IconName> = {
   auction_won: 'trophy',
   auction_lost: 'auction',
   auction_reopened: 'auction',
+  auction_ending: 'clock',
+  price_dropped: 'price',
+  search_matched: 'search',
+  request_posted: 'request',
+  offer_received: 'price',
+  undercut: 'request',
+  offer_awarded: 'trophy',
+  offer_lapsed: 'clock',
+  offer_lost: 'request',
+  award_due: 'waiting',
+  request_closed: 'close',
   payment_due: 'waiting',
   payment_received: 'shield',
   payment_confirmed: 'shield',
@@ -23,17 +34,21 @@ export const NOTICE_ICONS: Record<NoticeKind, IconName> = {
   paid_out: 'money',
 };
 
+const SUBJECT_SCREENS = { lot: 'Lot', trade: 'Trade', request: 'Request' } as const;
+
 export function useUnreadCount(): number {
   return useRead(notificationsApi.countUnread, {}).data?.count ?? 0;
 }
 
 /** Goes to a notification's subject, and marks it as read. */
-export function useOpenNotification(): (notification: Notification) => void {
+export function useOpenNotification(): (
+  notification: Pick<Notification, 'id' | 'subject'> & { isRead?: boolean },
+) => void {
   const navigation = useAppNavigation();
   const markRead = useWrite(notificationsApi.markRead);
   return ({ id, isRead, subject }) => {
     if (!isRead) markRead.mutate({ body: { id } });
     if (subject.type === 'profile') navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
-    else navigation.navigate(subject.type === 'lot' ? 'Lot' : 'Trade', { id: subject.id }, { pop: true });
+    else navigation.navigate(SUBJECT_SCREENS[subject.type], { id: subject.id }, { pop: true });
   };
 }

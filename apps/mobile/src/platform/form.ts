@@ -2,7 +2,9 @@ import {
   type FieldErrors,
   type Locale,
   MONEY_DECIMALS,
+  priceInput,
   QUANTITY_DECIMALS,
+  quantityInput,
   type RefusalCode,
   readTypedNumber,
   refuse,
@@ -149,4 +151,16 @@ export class TypedNumbers {
     this.errors[field] = number.error;
     return undefined;
   }
+}
+
+/** The figures to read back, as soon as they can be read and whatever the rest of the form holds. */
+export function readSum(
+  typedQuantity: string,
+  typedPrice: string,
+  locale: Locale,
+): { quantity: string; pricePerUnit: string } | null {
+  const numbers = new TypedNumbers(locale);
+  const quantity = quantityInput.safeParse(numbers.quantity('quantity', typedQuantity)).data;
+  const pricePerUnit = priceInput.safeParse(numbers.money('price', typedPrice)).data;
+  return quantity && pricePerUnit ? { quantity, pricePerUnit } : null;
 }

@@ -5,7 +5,7 @@ import {
   type LiveCommand,
   type LiveEvent,
   liveEventSchema,
-  MAX_WATCHED_LOTS,
+  MAX_WATCHED,
   SECOND_MS,
 } from '@horti/core';
 import { useEffect, useEffectEvent } from 'react';
@@ -25,7 +25,7 @@ type Timer = ReturnType<typeof setTimeout> | undefined;
 type EventOf<Type> = Extract<LiveEvent, { type: Type }>;
 
 const listeners = new Set<(event: LiveEvent) => void>();
-const watchCounts = new Map<string, number>();
+const watchCounts = { lotIds: new Map<string, number>(), requestIds: new Map<string, number>() };
 let socket: WebSocket | null = null;
 let watchTimer: Timer;
 
@@ -92,22 +92,24 @@ export function useLiveEvent<Type extends LiveEvent['type']>(type: Type, handle:
   }, []);
 }
 
-/** Asks for a lot's `LotChanged` events until the returned function is called. */
-export function watchLot(lotId: string): () => void {
-  countWatcher(lotId, 1);
-  return () => countWatcher(lotId, -1);
+/** Asks for the changes of a lot or a request until the returned function is called. */
+export function watch(list: keyof typeof watchCounts, id: string): () => void {
+  countWatcher(watchCounts[list], id, 1);
+  return () => countWatcher(watchCounts[list], id, -1);
 }
 
-function countWatcher(lotId: string, change: number): void {
-  const count = (watchCounts.get(lotId) ?? 0) + change;
-  if (count > 0) watchCounts.set(lotId, count);
-  else watchCounts.delete(lotId);
+function countWatcher(counts: Map<string, number>, id: string, change: number): void {
+  const count = (counts.get(id) ?? 0) + change;
+  if (count > 0) counts.set(id, count);
+  else counts.delete(id);
   clearTimeout(watchTimer);
   watchTimer = setTimeout(sendWatchList, WATCH_BATCH_MS);
 }
 
 function sendWatchList(): void {
-  if (connection.isLive) send({ type: 'Watch', lotIds: [...watchCounts.keys()].slice(-MAX_WATCHED_LOTS) });
+  const latest = (counts: Map<string, number>): string[] => [...counts.keys()].slice(-MAX_WATCHED);
+  if (connection.isLive)
+    send({ type: 'Watch', lotIds: latest(watchCounts.lotIds), requestIds: latest(watchCounts.requestIds) });
 }
 
 function send(command: LiveCommand): void {

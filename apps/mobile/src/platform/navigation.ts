@@ -1,7 +1,8 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabName = 'Market' | 'MyLots' | 'Trades' | 'KycQueue' | 'Operators' | 'Inbox' | 'Profile';
+export type TabName =
+  'Market' | 'Requests' | 'Watching' | 'MyLots' | 'Trades' | 'KycQueue' | 'Operators' | 'Inbox' | 'Profile';
 export type TabParams = Record<TabName, undefined>;
 
 export type StackParams = {
@@ -12,6 +13,8 @@ export type StackParams = {
   EditLot: { id: string };
   Report: { id: string };
   Trade: { id: string };
+  NewRequest: undefined;
+  Request: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -45,8 +45,8 @@ export const useMessages = defineMessages('trades', {
     pt: 'O comprador tem até {{when}} para pagar. Ainda não entregue a mercadoria.',
   },
   buyer_escrowed: {
-    en: 'Your money is held by the exchange. Arrange the pickup with the seller.',
-    pt: 'Seu dinheiro está guardado na bolsa. Combine a retirada com o vendedor.',
+    en: 'Your money is held by the exchange. Arrange the handover with the seller.',
+    pt: 'Seu dinheiro está guardado na bolsa. Combine a entrega ou retirada com o vendedor.',
   },
   seller_escrowed: {
     en: 'The money is held by the exchange. You can hand over the goods.',
@@ -82,6 +82,7 @@ export const useMessages = defineMessages('trades', {
   cause_auction_won: { en: 'Auction won', pt: 'Leilão arrematado' },
   cause_payment: { en: 'Paid into escrow', pt: 'Pagamento em custódia' },
   cause_unpaid: { en: 'Cancelled for non-payment', pt: 'Cancelado por falta de pagamento' },
+  cause_award: { en: 'Offer accepted', pt: 'Oferta aceita' },
   cause_dispatch: { en: 'Goods handed over', pt: 'Mercadoria despachada' },
   cause_buyer_confirmed: { en: 'Delivery confirmed', pt: 'Entrega confirmada' },
   cause_release_time: { en: 'Released at the deadline', pt: 'Liberado no prazo' },
@@ -111,8 +112,10 @@ export const useMessages = defineMessages('trades', {
     en: '{{grade}} (size declared), grid version {{version}}',
     pt: '{{grade}} (calibre declarado), tabela versão {{version}}',
   },
-  pickupPlace: { en: 'Pickup in', pt: 'Retirada em' },
-  pickupFrom: { en: 'From', pt: 'A partir de' },
+  place_delivered: { en: 'Delivery to', pt: 'Entrega em' },
+  place_pickup: { en: 'Pickup in', pt: 'Retirada em' },
+  from_delivered: { en: 'Ships from', pt: 'Envio a partir de' },
+  from_pickup: { en: 'From', pt: 'A partir de' },
   pickupTo: { en: 'Until', pt: 'Até' },
   release: { en: 'Release', pt: 'Liberação' },
   releaseRule: {
@@ -131,7 +134,8 @@ export const useMessages = defineMessages('trades', {
   tradingName: { en: 'Name', pt: 'Nome' },
   legalName: { en: 'Legal name', pt: 'Razão social' },
   contact: { en: 'Contact', pt: 'Contato' },
-  address: { en: 'Pickup address', pt: 'Endereço de retirada' },
+  address_delivered: { en: 'Delivery address', pt: 'Endereço de entrega' },
+  address_pickup: { en: 'Pickup address', pt: 'Endereço de retirada' },
   contactLater: { en: 'Contact details appear once the trade is paid.', pt: 'O contato aparece depois do pagamento.' },
 
   pay: { en: 'Pay {{total}}', pt: 'Pagar {{total}}' },

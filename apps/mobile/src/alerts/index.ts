@@ -1,0 +1,2 @@
+export { SavedSearches, SaveSearchChip } from './SavedSearches.tsx';
+export { WatchToggle } from './WatchToggle.tsx';

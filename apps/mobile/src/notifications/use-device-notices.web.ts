@@ -1,0 +1,2 @@
+/** A browser has only the app's own banner. */
+export function useDeviceNotices(): void {}

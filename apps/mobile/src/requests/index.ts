@@ -1,0 +1,3 @@
+export { NewRequestScreen } from './NewRequestScreen.tsx';
+export { RequestScreen } from './RequestScreen.tsx';
+export { RequestsScreen } from './RequestsScreen.tsx';
