@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { announce, buildWebApp, exportPhoneBundles, install, ROOT, run, runOrStop } from './steps.ts';
 import { testEverything, testInBrowser } from './suites.ts';
 
-const TYPED_PROJECTS = ['packages/core', 'packages/assay', 'apps/server', 'apps/mobile', 'scripts'];
+const TYPED_PROJECTS = ['packages/core', 'packages/assay', 'apps/server', 'apps/mobile', 'scripts', 'bench'];
 
 /** Each npm script, after the packages are installed. A task that resolves with a number exits with it. */
 const TASKS: Record<string, (args: string[]) => Promise<unknown>> = {
@@ -12,6 +12,8 @@ const TASKS: Record<string, (args: string[]) => Promise<unknown>> = {
   'build:phones': exportPhoneBundles,
   format: () => run('biome', ['check', '--write']),
   check,
+  bench: (args) => run('node', ['bench/main.ts', ...args]),
+  evaluate: (args) => run('node', ['packages/assay/eval/main.ts', ...args]),
   test: testEverything,
   'test:e2e': async (args) => {
     const result = await testInBrowser(args);
