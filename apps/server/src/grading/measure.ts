@@ -1,4 +1,4 @@
-import type { AssayPhoto } from '@horti/assay';
+import { type AssayPhoto, DEFECT_COLOURS } from '@horti/assay/types';
 import { invariant, type PhotoProblem, type Report, type Ripeness, type ScaleMark } from '@horti/core';
 import { isCommodityId } from '../catalogue/index.ts';
 import { findFirstUse, findPhotos, type Photo, readLotPhoto, storePhoto } from '../media/index.ts';
@@ -26,6 +26,7 @@ export type Findings = Pick<
   | 'commodityMismatch'
   | 'photoKeys'
   | 'annotatedKeys'
+  | 'markColours'
   | 'reusedPhotos'
   | 'usesSamplePhotos'
 > & { sizeP10Mm: number | null };
@@ -56,6 +57,7 @@ export async function measure(
       ...outcome.measurements,
       photoKeys: sample.photoKeys,
       annotatedKeys,
+      markColours: Object.fromEntries(outcome.measurements.defects.map(({ type }) => [type, DEFECT_COLOURS[type]])),
       reusedPhotos: await findReuse(exchange, sample.lotId, photos),
       usesSamplePhotos: photos.some(({ ownerId }) => ownerId === null),
     },

@@ -42,6 +42,9 @@ export const reportSchema = z
     commodityMismatch: z.boolean(),
     photoKeys: z.array(id),
     annotatedKeys: z.array(id),
+    markColours: z
+      .partialRecord(defectType, z.string())
+      .meta({ description: "Each defect type's tint on the marked photos." }),
     reusedPhotos: z.array(z.object({ photoIndex: z.number(), firstUsedAt: timestamp })),
     usesSamplePhotos: z.boolean(),
     createdAt: timestamp,
