@@ -8,9 +8,11 @@ import {
   fillKyc,
   input,
   openTab,
+  section,
   shown,
   signIn,
 } from './support/screens.ts';
+import { OPERATOR } from './support/server.ts';
 
 test('acceptance 1: a new account sees an empty market, and cannot buy or bid', async ({
   emptyMarket: market,
@@ -111,4 +113,31 @@ test('a link survives signing in, Back works from it, and signing out clears the
 
   await expect(page).toHaveURL('/sign-in');
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test('people take turns on one device, and each lands on their own screen', async ({ market, visit }) => {
+  const { contact: colleague } = market.newIdentity();
+  const trader = await market.trader('buyer');
+  const page = await visit('/profile', { viewport: DESK });
+  const switchTo = async (contact: string): Promise<void> => {
+    await openTab(page, 'Profile');
+    await button(page, 'Sign out').click();
+    await signIn(page, market, contact);
+  };
+
+  await signIn(page, market, OPERATOR);
+  await openTab(page, 'Operators');
+  await input(page, 'E-mail or mobile number').fill(colleague);
+  await button(page, 'Add operator').click();
+  await expect(section(page, 'The team')).toContainText(colleague);
+
+  await switchTo(trader.user.authId);
+  await expect(page).toHaveURL('/market');
+  await expect(page.getByRole('tab', { name: 'Operators' })).toBeHidden();
+  await openTab(page, 'Trades');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Market' })).toBeVisible();
+
+  await switchTo(colleague);
+  await expect(page).toHaveURL('/console/kyc');
 });

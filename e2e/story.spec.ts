@@ -74,6 +74,7 @@ test('a lot goes from photos to settled money on an empty exchange', async ({ em
     await button(buyer, 'Pay R$3,640.00').click();
     await payByTestCard(buyer, 'Declined');
     await expect(buyer.getByRole('dialog').getByRole('alert')).toContainText('The bank declined the card.');
+    await expect(buyer.getByRole('dialog').getByRole('alert')).toBeInViewport({ ratio: 1 });
     await payByPix(buyer);
     await expectTradeStatus(buyer, 'In escrow');
   });

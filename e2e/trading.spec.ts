@@ -116,3 +116,20 @@ test('filters narrow the market, and going offline blocks buying with a reason',
   await page.context().setOffline(false);
   await expect(button(page, 'Buy now')).toBeEnabled();
 });
+
+test("a seller's new price and withdrawal reach a buyer who is looking at the lot", async ({ market, visit }) => {
+  const { id } = await market.openLot({ mode: 'spot' });
+  const seller = await visit(`/lots/${id}`, { as: await market.seller() });
+  const buyer = await visit(`/lots/${id}`, { as: await market.trader('buyer') });
+  await expect(shown(buyer, 'R$45.50')).toBeVisible();
+
+  await button(seller, 'Change price').click();
+  await input(seller, 'Price per box').fill('42');
+  await button(seller, 'Save the price').click();
+  await expect(shown(buyer, 'R$42.00')).toBeVisible();
+
+  await button(seller, 'Withdraw').click();
+  await button(seller, 'Withdraw the lot').click();
+  await expect(shown(buyer, 'This lot is no longer on sale.')).toBeVisible();
+  await expect(button(buyer, 'Buy now')).toBeDisabled();
+});

@@ -122,5 +122,5 @@ const useStyles = makeStyles((theme) => ({
   header: { paddingLeft: 20, paddingRight: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   content: { paddingHorizontal: 20, paddingTop: SPACE.xs, paddingBottom: 20, gap: SPACE.lg },
   filling: { flex: 1 },
-  action: { paddingHorizontal: 20, paddingBottom: SPACE.lg },
+  action: { paddingHorizontal: 20, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
 }));

@@ -30,7 +30,7 @@ export const useMessages = defineMessages('kyc', {
   roles: { en: 'I want to', pt: 'Quero' },
   buy: { en: 'Buy', pt: 'Comprar' },
   sell: { en: 'Sell', pt: 'Vender' },
-  both: { en: 'Buy and sell', pt: 'Comprar e vender' },
+  both: { en: 'Both', pt: 'Ambos' },
   buyer: { en: 'Buyer', pt: 'Comprador' },
   seller: { en: 'Seller', pt: 'Vendedor' },
   operator: { en: 'Operator', pt: 'Operador' },

@@ -41,6 +41,7 @@ export function PixPayment({ trade }: { trade: Trade }): ReactNode {
         {code}
       </Text>
       <Button
+        kind="soft"
         icon={isCopied ? 'check' : 'copy'}
         label={isCopied ? t('copied') : t('copyPix')}
         onPress={() => void setStringAsync(code).then(setCopied)}
