@@ -1,10 +1,13 @@
 import { DAY_MS, type Session } from '@horti/core';
+import DataLoader from 'dataloader';
 import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Exchange, Secrets, SignedInActor, Tx } from '../platform/index.ts';
 import { toActor, toUser, type UserRow } from './users.ts';
 
 /** By the wall clock, so that moving a trial's clock signs nobody out. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+const MAX_SESSIONS_PER_QUERY = 500;
 
 interface Claims {
   uid: string;
@@ -27,7 +30,21 @@ export function createAuthenticator({
   clock,
   secrets,
 }: Exchange): (token: string) => Promise<SignedInActor | null> {
-  const verify = createVerifier({ key: secrets.sessionKey, algorithms: ['HS256'] });
+  const verify = createVerifier({ key: secrets.sessionKey, algorithms: ['HS256'], cache: true });
+  // Requests that arrive together share one query. Nothing is remembered between them.
+  const users = new DataLoader(
+    async (sessionIds: readonly string[]) => {
+      const found = await db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .select(['sessions.id as sessionId', 'users.id', 'taxId', 'roles', 'kycStatus', 'suspendedUntil'])
+        .where('sessions.id', 'in', sessionIds)
+        .execute();
+      const bySession = new Map(found.map((user) => [user.sessionId, user]));
+      return sessionIds.map((sessionId) => bySession.get(sessionId));
+    },
+    { cache: false, maxBatchSize: MAX_SESSIONS_PER_QUERY, batchScheduleFn: setImmediate },
+  );
 
   return async (token) => {
     let sessionId: string;
@@ -37,12 +54,7 @@ export function createAuthenticator({
       if (error instanceof TokenError) return null;
       throw error;
     }
-    const user = await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['users.id', 'taxId', 'roles', 'kycStatus', 'suspendedUntil'])
-      .where('sessions.id', '=', sessionId)
-      .executeTakeFirst();
+    const user = await users.load(sessionId);
     return user ? { ...toActor(user, clock.now()), sessionId } : null;
   };
 }
