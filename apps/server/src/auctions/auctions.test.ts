@@ -34,6 +34,7 @@ test('each bad bid has its own code, and the figure that it needed', async () =>
   });
   expect((await second.refused(...bid(lot, '10.20'), { 'accept-language': 'pt' })).detail).toBe('Lance mínimo 10,50.');
   expect(await second.refused(...bid(lot, '1050'))).toMatchObject({ code: 'bid_too_large', maximumBid: '105.00' });
+  expect((await second.refused(...bid(lot, '9'.repeat(30)))).maximumBid).toBe('105.00');
   expect((await second.refused(...bid(lot, '10,50'))).errors[0].code).toBe('not_a_decimal_string');
   expect((await second.refused(...bid(lot, '11', '10.90'))).errors[0].code).toBe('below_bid');
   expect((await seller.refused(...bid(lot, '11.00'))).code).toBe('own_lot');
@@ -154,6 +155,22 @@ test('an auction whose last two minutes fell in an outage runs ten more, and a l
     market.in(10 * MINUTE_MS),
     spared.endsAt,
   ]);
+});
+
+test('an auction whose pickup window passed during an outage expires, and binds nobody', async () => {
+  const [buyer] = await twoBuyers();
+  const lot = await openAuction(market, seller, { pickupTo: market.in(5 * HOUR_MS) });
+  await buyer.ok(...bid(lot, '10.00'));
+  await market.server.sweep.stop();
+  await market.server.standIns.clock.advance(DAY_MS);
+  await market.db
+    .updateTable('exchangeState')
+    .set({ aliveAt: new Date(Date.now() - DAY_MS) })
+    .execute();
+  await market.restart();
+
+  expect((await reload(lot)).status).toBe('expired');
+  expect(await buyer.notices(lot.id)).toEqual(['auction_lost']);
 });
 
 test('bids decided together end exactly as the same bids one at a time', async () => {

@@ -1,6 +1,15 @@
 import { after, LATE_BID_WINDOW_MS, MINUTE_MS, SECOND_MS } from '@horti/core';
 import { sql } from 'kysely';
-import { aboutLot, changeLot, expireLot, findBidders, type LotRow, lockLots, whenLotsEnd } from '../lots/index.ts';
+import {
+  aboutLot,
+  changeLot,
+  expireLot,
+  findBidders,
+  type LotRow,
+  lastSellingTime,
+  lockLots,
+  whenLotsEnd,
+} from '../lots/index.ts';
 import { notify } from '../notifications/index.ts';
 import type { Deadline, Exchange, Tx } from '../platform/index.ts';
 import { aboutTrade, strikeTrade } from '../trades/index.ts';
@@ -26,16 +35,25 @@ export const auctionClose: Deadline = {
 async function closeAuction(tx: Tx, lot: LotRow): Promise<void> {
   const { leaderId, topBidCents } = lot;
   const isSold = leaderId !== null && topBidCents !== null && topBidCents >= lot.priceCents;
-  const losers = (await findBidders(tx.db, lot)).filter((id) => !isSold || id !== leaderId);
+  if (!isSold) return expireAuction(tx, lot);
+
+  await tellLosers(tx, lot, leaderId);
+  const deal = { buyerId: leaderId, quantityThousandths: lot.remainingThousandths, priceCents: topBidCents };
+  const trade = await strikeTrade(tx, lot, { cause: 'auction_won', ...deal });
+  await notify(tx, [{ userId: leaderId, kind: 'auction_won', ...aboutTrade(trade) }]);
+}
+
+async function expireAuction(tx: Tx, lot: LotRow): Promise<void> {
+  await tellLosers(tx, lot, null);
+  await expireLot(tx, lot);
+}
+
+async function tellLosers(tx: Tx, lot: LotRow, winnerId: string | null): Promise<void> {
+  const losers = (await findBidders(tx.db, lot)).filter((id) => id !== winnerId);
   await notify(
     tx,
     losers.map((userId) => ({ userId, kind: 'auction_lost', ...aboutLot(lot) })),
   );
-  if (!isSold) return expireLot(tx, lot);
-
-  const deal = { buyerId: leaderId, quantityThousandths: lot.remainingThousandths, priceCents: topBidCents };
-  const trade = await strikeTrade(tx, lot, { cause: 'auction_won', ...deal });
-  await notify(tx, [{ userId: leaderId, kind: 'auction_won', ...aboutTrade(trade) }]);
 }
 
 /**
@@ -70,6 +88,9 @@ async function extendAuctions(tx: Tx, downSince: Date): Promise<void> {
     tx,
     affected.map(({ id }) => id),
   )) {
-    if (lot.status === 'open') await changeLot(tx, lot, { endsAt: after(tx.now(), EXTENSION_AFTER_OUTAGE_MS) });
+    if (lot.status !== 'open') continue;
+    // Nobody is bound to goods whose pickup window or report ran out while we were down.
+    if (lastSellingTime(lot) <= tx.now()) await expireAuction(tx, lot);
+    else await changeLot(tx, lot, { endsAt: after(tx.now(), EXTENSION_AFTER_OUTAGE_MS) });
   }
 }

@@ -48,6 +48,9 @@ test('the demo is a graded market with history, whose sample accounts are one ta
   timeout: 600_000,
 }, async () => {
   const data = { HORTI_DATA: temporaryFolder() };
+  const interrupted = horti(['demo'], data);
+  await interrupted.printed(/Graded (4) of/);
+  await interrupted.stop('SIGKILL');
   const demo = horti(['demo'], data);
   const url = await demo.ready();
   const { token } = await new Client(() => url).ok('POST', '/api/trial/session', { contact: 'buyer@example.com' });
@@ -55,6 +58,7 @@ test('the demo is a graded market with history, whose sample accounts are one ta
 
   const { items: lots } = await buyer.get('/api/lots');
   expect(lots.length).toBeGreaterThanOrEqual(12);
+  expect(new Set(lots.map(({ photoKeys }) => photoKeys[0])).size).toBe(lots.length);
   expect(new Set(lots.filter(({ commodityId }) => commodityId === 'apple').map(({ mode }) => mode))).toEqual(
     new Set(['spot', 'auction']),
   );

@@ -1,10 +1,14 @@
 import { networkInterfaces } from 'node:os';
+import withTimeout from 'p-timeout';
 import { type RunningServer, startServer } from '../app/index.ts';
 import { listOperators } from '../auth/index.ts';
 import { FolderInUse } from '../database/index.ts';
 import { ONE_TAP_CONTACTS } from '../demo/index.ts';
 import { CommandError, DEFAULT_DATA_FOLDERS, readSettings, type Settings } from '../platform/index.ts';
 import { createLog } from './log.ts';
+
+/** Work that is cut off is in rows, and resumes at the next start. */
+const STOP_WITHIN_MS = 10_000;
 
 export async function serve(command: 'serve' | 'demo', flags: { production?: boolean; lan?: boolean }): Promise<void> {
   const settings = readSettings(process.env, { ...flags, defaultDataFolder: DEFAULT_DATA_FOLDERS[command] });
@@ -17,8 +21,13 @@ export async function serve(command: 'serve' | 'demo', flags: { production?: boo
   const server = await startServer(settings, createLog(settings), { demo }).catch((error: unknown) =>
     explain(error, settings),
   );
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop().then(() => process.exit()));
+  // Ctrl-C arrives twice under npm: from the terminal, and passed on.
+  const stopRequested = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(await greeting(server, command));
+
+  await stopRequested;
+  await withTimeout(server.stop(), { milliseconds: STOP_WITHIN_MS, message: false });
+  process.exit();
 }
 
 function explain(error: unknown, { port }: Settings): never {

@@ -1,5 +1,5 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import type { AssayOutcome, AssayRequest } from '@horti/assay';
 import { MINUTE_MS } from '@horti/core';
 import { Mutex } from 'async-mutex';
@@ -28,7 +28,8 @@ export class AssayProcess implements AssayEngine {
 
   #start(): ChildProcess {
     const child = fork(new URL('./assay-worker.ts', import.meta.url), { serialization: 'advanced', execArgv: [] });
-    if (child.pid !== undefined) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    if (child.pid !== undefined)
+      setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
     // A child that cannot be reached is killed, and its exit fails the assay that it was given.
     child.on('error', () => child.kill('SIGKILL'));
     child.on('close', () => {

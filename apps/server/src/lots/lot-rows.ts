@@ -7,6 +7,7 @@ import type { Tx } from '../platform/index.ts';
 export interface LotRow extends Row<'lots'> {
   sellerName: string | null;
   sellerTaxId: string | null;
+  sellerSuspendedUntil: Date | null;
   commodityName: Localized;
 }
 
@@ -16,7 +17,12 @@ export function selectLots(db: Db): SelectQueryBuilder<Tables, 'lots' | 'users' 
     .innerJoin('users', 'users.id', 'lots.sellerId')
     .innerJoin('commodities', 'commodities.id', 'lots.commodityId')
     .selectAll('lots')
-    .select(['users.tradingName as sellerName', 'users.taxId as sellerTaxId', 'commodities.name as commodityName']);
+    .select([
+      'users.tradingName as sellerName',
+      'users.taxId as sellerTaxId',
+      'users.suspendedUntil as sellerSuspendedUntil',
+      'commodities.name as commodityName',
+    ]);
 }
 
 export function findLot(db: Db, id: string): Promise<LotRow | undefined> {

@@ -29,6 +29,7 @@ export function selectMarket(db: Db, filter: MarketFilter, now: Date): ReturnTyp
   let lots = selectLots(db)
     .where('status', '=', 'open')
     .where('endsAt', '>', now)
+    .where((eb) => eb('suspendedUntil', 'is', null).or('suspendedUntil', '<=', now))
     .where((eb) => eb.and({ commodityId, region, mode, sizeSource }));
   if (filter.grade !== undefined) lots = lots.where('grade', 'in', filter.grade.split(','));
   for (const stem of searchStems(filter.q ?? '')) lots = lots.where('searchText', 'like', `% ${stem}%`);

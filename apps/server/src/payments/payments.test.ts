@@ -194,3 +194,30 @@ test('only the buyer pays', async () => {
   expect((await seller.refused('POST', `${path}/payments`, PIX)).code).toBe('buyer_only');
   expect((await (await market.signIn()).refused('POST', `${path}/payments`, PIX)).code).toBe('not_found');
 });
+
+test('a card that is still on its way when a Pix is paid is followed to its end, and returned', async () => {
+  const { buyer, pay, now } = await toPay();
+  const pix = await pay(PIX);
+  const charge = market.provider.charge.bind(market.provider);
+  vi.spyOn(market.provider, 'charge').mockImplementationOnce(async (request) => {
+    await buyer.ok('POST', `/api/trial/payments/${pix.id}/pay`);
+    await market.pass();
+    return charge(request);
+  });
+  await pay(byCard(TEST_CARDS.slow));
+  await market.pass(MINUTE_MS);
+  expect(await now()).toMatchObject({
+    status: 'escrowed',
+    escrow: { ...HELD, paidIn: '7280.00', refunded: '3640.00' },
+  });
+});
+
+test('a card sent in time holds off the cancellation until its result is known', async () => {
+  const { pay, now } = await toPay();
+  await market.pass(24 * HOUR_MS - 2 * SECOND_MS);
+  await pay(byCard(TEST_CARDS.slow));
+  await market.pass(2 * SECOND_MS);
+  expect((await now()).status).toBe('awaiting_payment');
+  await market.pass(5 * SECOND_MS);
+  expect(await now()).toMatchObject({ status: 'escrowed', escrow: HELD });
+});

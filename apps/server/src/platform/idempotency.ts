@@ -1,5 +1,6 @@
 import { type Refusal, refuse } from '@horti/core';
 import { sql } from 'kysely';
+import type { Db } from '../database/index.ts';
 import type { Tx } from './exchange.ts';
 
 /** One user's key, and a digest of the request that it came with. */
@@ -34,6 +35,16 @@ export async function onceEach<Request extends { intent: Intent }, Answer>(
   const results: (Answer | Refusal)[] = [];
   for (const request of requests) results.push(answers.get(request) ?? (await firstAnswer<Answer>(tx, request.intent)));
   return results;
+}
+
+export async function wasUsed(db: Db, userId: string, key: string): Promise<boolean> {
+  return (
+    (await db
+      .selectFrom('idempotencyKeys')
+      .select('key')
+      .where((eb) => eb.and({ userId, key }))
+      .executeTakeFirst()) !== undefined
+  );
 }
 
 /** A key that another open transaction has claimed makes this wait for that one's answer. */

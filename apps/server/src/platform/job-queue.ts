@@ -7,7 +7,8 @@ import type { Database, Db } from '../database/index.ts';
 import type { Exchange, Job } from './exchange.ts';
 
 /** A job whose worker stops answering is taken over after the heartbeat. */
-const QUEUE_OPTIONS = { retryLimit: 3, retryDelay: 1, retryBackoff: true, expireInSeconds: 600, heartbeatSeconds: 30 };
+const QUEUE_OPTIONS = { retryLimit: 3, retryDelay: 1, retryBackoff: true, expireInSeconds: 600, heartbeatSeconds: 10 };
+const SUPERVISE_SECONDS = 10;
 const POLL_SECONDS = 1;
 const IDLE_CHECK_MS = 25;
 const STOP_TIMEOUT_MS = 5000;
@@ -20,7 +21,13 @@ export class JobQueue {
 
   constructor({ db, bossOptions }: Database, log: Logger) {
     this.#db = db;
-    this.#boss = new PgBoss({ ...bossOptions, schedule: false, openTelemetry: { enabled: false } });
+    this.#boss = new PgBoss({
+      ...bossOptions,
+      schedule: false,
+      superviseIntervalSeconds: SUPERVISE_SECONDS,
+      monitorIntervalSeconds: SUPERVISE_SECONDS,
+      openTelemetry: { enabled: false },
+    });
     this.#boss.on('error', (error) => log.error({ err: error }, 'the job queue failed'));
   }
 

@@ -14,7 +14,7 @@ import { z } from 'zod';
 import type { SignedInActor } from './actor.ts';
 import { canonicalJson } from './digest.ts';
 import type { Exchange, Tx } from './exchange.ts';
-import { type Intent, once } from './idempotency.ts';
+import { type Intent, once, wasUsed } from './idempotency.ts';
 import { RefusedInput, sendProblem } from './problems.ts';
 
 const KEY_HEADER = 'idempotency-key';
@@ -83,7 +83,12 @@ export class Router {
     const actor = token === undefined ? null : await this.#authenticate(token);
     if (!actor) return refuse('sign_in_required');
     this.#actors.set(request, actor);
-    return refuseAccess(actor, route.access);
+
+    // A repeat gets its first answer and does nothing new, whatever has become of the user since.
+    const refusal = refuseAccess(actor, route.access);
+    const isRepeat =
+      refusal && route.commits && (await wasUsed(this.#exchange.db, actor.id, String(request.headers[KEY_HEADER])));
+    return isRepeat ? null : refusal;
   }
 
   #callOf<R extends Route>(route: R, request: FastifyRequest, reply: FastifyReply): Call<R> {

@@ -24,7 +24,7 @@ export async function awardOffer(tx: Tx, buyer: Actor, offerId: string): Promise
   if (locked.status !== 'open' || after(locked.endsAt, AWARD_WINDOW_MS) <= tx.now()) return refuse('request_closed');
   const request = await lapseOffers(tx, locked);
   if (!(await findActiveOffers(tx.db, request.id)).some(({ id }) => id === offerId)) return refuse('offer_not_active');
-  const refusal = refuseBuyer(buyer, (await findBuyerRecords(tx.db, [buyer.id]))(buyer.id), lot);
+  const refusal = refuseBuyer(buyer, (await findBuyerRecords(tx.db, [buyer.id]))(buyer.id), lot, tx.now());
   if (refusal) return refusal;
 
   const trade = await strikeTrade(tx, lot, {

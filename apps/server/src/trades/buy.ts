@@ -21,7 +21,7 @@ export async function buyLot(
 
   const order = { quantityThousandths: toThousandths(asked.quantity), priceCents: toCents(asked.pricePerUnit) };
   const refusal =
-    refuseBuyer(buyer, recordOf(buyer.id), lot) ??
+    refuseBuyer(buyer, recordOf(buyer.id), lot, tx.now()) ??
     refusePurchase({ ...lot, endsAtMs: lot.endsAt.getTime() }, order, tx.now().getTime());
   return refusal ?? strikeTrade(tx, lot, { cause: 'purchase', buyerId: buyer.id, ...order });
 }

@@ -26,8 +26,9 @@ export async function findBuyerRecords(db: Db, buyerIds: readonly string[]): Pro
 }
 
 /** Why this buyer may not commit to this lot, whether by buying or by bidding. */
-export function refuseBuyer(buyer: Actor, record: BuyerRecord, lot: LotRow): Refusal | null {
+export function refuseBuyer(buyer: Actor, record: BuyerRecord, lot: LotRow, now: Date): Refusal | null {
   if (isSameParty(buyer, lot)) return refuse('own_lot');
+  if (lot.sellerSuspendedUntil !== null && lot.sellerSuspendedUntil > now) return refuse('lot_not_open');
   if (lot.mode === 'auction' && record.defaultedLotIds.includes(lot.id)) return refuse('bidder_barred');
   return record.unpaidCount >= MAX_UNPAID_TRADES ? refuse('too_many_unpaid', { limit: MAX_UNPAID_TRADES }) : null;
 }

@@ -149,3 +149,17 @@ test('five unpaid trades stop a sixth, and two defaults suspend trading for 90 d
   await market.pass(90 * DAY_MS);
   await buy(buyer, await openLot(market, seller));
 });
+
+test("a suspended user's lots leave the market, but a repeat of their earlier purchase still gets its answer", async () => {
+  const [user, other] = [await approvedTrader(market), await approvedTrader(market)];
+  const [own, lot] = [await openLot(market, user), await openLot(market, seller, { minPurchase: '1' })];
+  const key = { 'idempotency-key': 'before-suspension' };
+  const first = await user.ok(...order(lot, '1'), key);
+  await buy(user, lot, '1');
+  await market.pass(DAY_MS);
+
+  expect((await other.refused(...order(own, '80'))).code).toBe('lot_not_open');
+  expect((await other.get('/api/lots')).items.map(({ id }) => id)).not.toContain(own.id);
+  expect(await user.ok(...order(lot, '1'), key)).toEqual(first);
+  expect((await user.refused(...order(lot, '2'), key)).code).toBe('idempotency_key_reused');
+});

@@ -1,11 +1,31 @@
-import { after, DEFAULT_MEMORY_MS, DEFAULTS_BEFORE_SUSPENSION, invariant } from '@horti/core';
+import { after, DAY_MS, DEFAULT_MEMORY_MS, DEFAULTS_BEFORE_SUSPENSION, invariant } from '@horti/core';
+import type { SelectQueryBuilder } from 'kysely';
 import { lockUser } from '../auth/index.ts';
+import type { Db, Tables } from '../database/index.ts';
 import { lockLot, returnStock } from '../lots/index.ts';
 import { notify } from '../notifications/index.ts';
 import type { Tx } from '../platform/index.ts';
 import { aboutTrade, lockTrade, moveTrade, type TradeRow } from './trade-rows.ts';
 
-/** Call it only after asking the provider, which may hold a payment that we have not heard of. */
+const LONGEST_WAIT_FOR_PROVIDER_MS = DAY_MS;
+
+/** Trades past their time to pay. One with a pending payment waits for the provider's word, since it may well be paid. */
+export function selectUnpaid(db: Db, now: Date): SelectQueryBuilder<Tables, 'trades', { id: string }> {
+  return db
+    .selectFrom('trades')
+    .select('id')
+    .where('status', '=', 'awaiting_payment')
+    .where('payBy', '<=', now)
+    .where((eb) => {
+      const pending = eb
+        .selectFrom('payments')
+        .select('id')
+        .whereRef('tradeId', '=', 'trades.id')
+        .where('status', '=', 'pending');
+      return eb.or([eb.not(eb.exists(pending)), eb('payBy', '<=', after(now, -LONGEST_WAIT_FOR_PROVIDER_MS))]);
+    });
+}
+
 export async function cancelIfUnpaid(tx: Tx, tradeId: string): Promise<TradeRow | null> {
   const { buyerId, lotId } = await tx.db
     .selectFrom('trades')
@@ -16,7 +36,7 @@ export async function cancelIfUnpaid(tx: Tx, tradeId: string): Promise<TradeRow 
   const lot = await lockLot(tx, lotId);
   const trade = await lockTrade(tx, tradeId);
   invariant(lot, 'a trade has a lot');
-  if (trade.status !== 'awaiting_payment' || trade.payBy > tx.now()) return null;
+  if (!(await selectUnpaid(tx.db, tx.now()).where('id', '=', tradeId).executeTakeFirst())) return null;
 
   const cancelled = await moveTrade(tx, trade, 'cancelled', { cause: 'unpaid' }, { defaultedAt: tx.now() });
   await returnStock(tx, lot, trade.stockThousandths);

@@ -32,8 +32,8 @@ export const done = z.object({});
 export const decimal = z.string().meta({ description: 'A decimal number as a string, with a point.' });
 export const timestamp = z.string().meta({ format: 'date-time' });
 
-export const priceInput = positiveDecimal(MONEY_DECIMALS).transform((text) => fromCents(toCents(text)));
-export const quantityInput = positiveDecimal(QUANTITY_DECIMALS).transform((text) =>
+export const priceInput = amountInput(MAX_WHOLE_DIGITS);
+export const quantityInput = positiveDecimal(MAX_WHOLE_DIGITS, QUANTITY_DECIMALS).transform((text) =>
   fromThousandths(toThousandths(text)),
 );
 
@@ -75,12 +75,16 @@ export function listOf<T extends z.ZodType>(item: T): z.ZodObject<{ items: z.Zod
   return z.object({ items: z.array(item) });
 }
 
-function positiveDecimal(decimals: number): z.ZodString {
+export function amountInput(wholeDigits: number): z.ZodType<string, string> {
+  return positiveDecimal(wholeDigits, MONEY_DECIMALS).transform((text) => fromCents(toCents(text)));
+}
+
+function positiveDecimal(wholeDigits: number, decimals: number): z.ZodString {
   return z
     .string({ error: (issue): FieldError => (issue.input === undefined ? 'required' : 'not_a_decimal_string') })
     .regex(/^\d+(\.\d+)?$/, failsWith('not_a_decimal_string'))
     .refine((text) => (text.split('.')[1] ?? '').length <= decimals, failsWith('too_many_decimals'))
-    .refine((text) => (text.split('.')[0] ?? '').length <= MAX_WHOLE_DIGITS, failsWith('too_large'))
+    .refine((text) => (text.split('.')[0] ?? '').length <= wholeDigits, failsWith('too_large'))
     .refine((text) => /[1-9]/.test(text), failsWith('not_positive'))
     .meta({ description: `A positive decimal as a string, with a point and at most ${decimals} decimals.` });
 }

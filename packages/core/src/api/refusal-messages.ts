@@ -227,6 +227,10 @@ export const REFUSALS = {
     en: 'This lot is too small to fill the request alone.',
     pt: 'Este lote não basta para atender o pedido sozinho.',
   }),
+  lot_uneven_packs: plain(409, {
+    en: "This lot's packs do not add up to the quantity asked for.",
+    pt: 'As embalagens deste lote não fecham a quantidade pedida.',
+  }),
   offer_not_active: plain(409, {
     en: 'This offer was changed or withdrawn, or has lapsed.',
     pt: 'Esta oferta foi alterada, retirada ou caducou.',

@@ -1,13 +1,16 @@
 import { z } from 'zod';
-import { decimal, id, idParams, priceInput, timestamp } from '../api/fields.ts';
+import { amountInput, decimal, id, idParams, timestamp } from '../api/fields.ts';
 import { route } from '../api/route.ts';
 import { lotStateSchema } from '../lots/api.ts';
 import { toCents } from '../money/decimal.ts';
 
+/** Far more digits than a price, so that an absurd bid reaches the rule that can name the limit. */
+const bidAmount = amountInput(40);
+
 export const bidInput = z
   .object({
-    amountPerUnit: priceInput.optional(),
-    maximumPerUnit: priceInput
+    amountPerUnit: bidAmount.optional(),
+    maximumPerUnit: bidAmount
       .optional()
       .meta({ description: 'A secret maximum. Alone, it bids only what is needed to lead.' }),
   })

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { unitOf } from '../money/units.ts';
-import { decideOffer, largestOffer } from './rules.ts';
+import { decideOffer, largestOffer, lotShortfall } from './rules.ts';
 
 test('whatever the two units, an offer takes exactly its own weight from the lot, in whole packs', () => {
   const unit = fc.constantFrom('kg', 't', 'box_18kg', 'box_20kg', 'sack_25kg');
@@ -43,4 +43,31 @@ test.each([
 ])('a request for %s can take from a lot of %s at most %s thousandths', (request, lot, most) => {
   const balance = ([unit, remainingThousandths]) => ({ unit, remainingThousandths });
   expect(largestOffer(balance(request), balance(lot))).toBe(most);
+});
+
+test('a lot qualifies exactly when its largest offer would be accepted', () => {
+  const balance = fc.record({
+    unit: fc.constantFrom('kg', 't', 'box_18kg', 'box_20kg'),
+    remainingThousandths: fc.bigInt({ min: 1n, max: 1200n }).map((whole) => whole * 1000n),
+  });
+  fc.assert(
+    fc.property(balance, balance, fc.boolean(), (wanted, held, allowsSeveralAwards) => {
+      const request = {
+        ...wanted,
+        allowsSeveralAwards,
+        status: 'open',
+        endsAtMs: 1,
+        currency: 'BRL',
+        ceilingCents: 1000n,
+        minGrade: 'A',
+      };
+      const lot = { ...held, status: 'open', mode: 'spot', grade: 'A' };
+      const quantityThousandths = largestOffer(request, lot);
+      const isAccepted =
+        quantityThousandths > 0n &&
+        decideOffer(request, { quantityThousandths, priceCents: 1000n, earlierPriceCents: null, lot }, 0).ok;
+      expect(lotShortfall(request, lot, ['A']) === null).toBe(isAccepted);
+    }),
+    { seed: 2027, numRuns: 500 },
+  );
 });

@@ -102,7 +102,7 @@ export function largestOffer(request: Balance, lot: Balance): bigint {
   return (wholeSteps * step) / BigInt(unitOf(request.unit).grams);
 }
 
-export const LOT_SHORTFALLS = ['not_published', 'at_auction', 'grade_too_low', 'too_small'] as const;
+export const LOT_SHORTFALLS = ['not_published', 'at_auction', 'grade_too_low', 'too_small', 'uneven_packs'] as const;
 export type LotShortfall = (typeof LOT_SHORTFALLS)[number];
 
 /** Why a lot of the right commodity cannot back an offer. `gradeCodes` is the grid's, best first. */
@@ -115,6 +115,8 @@ export function lotShortfall(
   if (lot.mode !== 'spot') return 'at_auction';
   if (lot.grade === null || !goodEnough.includes(lot.grade)) return 'grade_too_low';
   if (!request.allowsSeveralAwards && milligramsOf(lot) < milligramsOf(request)) return 'too_small';
+  const least = request.allowsSeveralAwards ? 1n : request.remainingThousandths;
+  if (largestOffer(request, lot) < least) return 'uneven_packs';
   return lot.status === 'open' ? null : 'not_published';
 }
 
