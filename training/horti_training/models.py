@@ -28,5 +28,5 @@ def write_skin(skin: Skin, target: Path) -> None:
 
 
 def write_recogniser(recogniser: Recogniser, target: Path) -> None:
-    outputs = ["photo_is_produce", "piece_is_produce", "commodities"]
+    outputs = ["photo_is_produce", "piece_is_produce", "familiarity", "commodities"]
     export(recogniser, {"summary": torch.zeros(1, WIDTH)}, outputs, target)

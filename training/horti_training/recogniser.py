@@ -1,9 +1,12 @@
-"""Linear rules on DINOv2's summary of a picture: is it produce at all, and which commodity."""
+"""Simple rules on DINOv2's summary of a picture: is it produce at all, and which commodity."""
 
 import numpy as np
 import torch
+from sklearn.cluster import MiniBatchKMeans
 from sklearn.linear_model import LogisticRegression
+from sklearn.preprocessing import normalize
 from torch import Tensor, nn
+from torch.nn import functional
 
 from .backbone import WIDTH, Backbone
 from .collages import Collages
@@ -17,9 +20,35 @@ PHOTO_SUMMARY_PX = 168
 EMPTY_GROUNDS = 350
 COLLAGES = 200
 UNKNOWN_COMMODITY = "unknown"
+PROTOTYPES = 200
+# The share of pictures of a commodity never seen before that may be turned away as unfamiliar.
+UNFAMILIAR_SHARE = 0.02
 
 # A picture's summary, and the commodity in it.
 Example = tuple[np.ndarray, str]
+
+
+class Familiarity(nn.Module):
+    """Above 0 for a photo that resembles some produce.
+
+    A linear rule knows only the few kinds of non-produce that it was shown, and guesses on a street or an office.
+    """
+
+    def __init__(self, examples: list[Example]) -> None:
+        super().__init__()
+        summaries, commodities = map(np.array, zip(*(each for each in examples if each[1] != "none"), strict=True))
+        summaries = normalize(summaries)
+        folds = np.unique(commodities, return_inverse=True)[1] % 4
+        unseen = [(summaries[folds == fold] @ prototypes(summaries[folds != fold]).T).max(axis=1) for fold in range(4)]
+        self.least_likeness = float(np.quantile(np.concatenate(unseen), UNFAMILIAR_SHARE))
+        self.register_buffer("prototypes", torch.from_numpy(prototypes(summaries)))
+
+    def forward(self, summary: Tensor) -> Tensor:
+        return (functional.normalize(summary) @ self.prototypes.T).amax(1) - self.least_likeness
+
+
+def prototypes(summaries: np.ndarray) -> np.ndarray:
+    return normalize(MiniBatchKMeans(PROTOTYPES, random_state=0).fit(summaries).cluster_centers_)
 
 
 class Recogniser(nn.Module):
@@ -29,6 +58,7 @@ class Recogniser(nn.Module):
             fit_linear([(summary, int(commodity != "none")) for summary, commodity in examples], 2)
             for examples in (photos, pieces)
         )
+        self.familiarity = Familiarity(photos)
         # The last class is produce that the exchange does not trade.
         named = [
             (summary, COMMODITIES.index(commodity) if commodity in COMMODITIES else len(COMMODITIES))
@@ -37,9 +67,9 @@ class Recogniser(nn.Module):
         ]
         self.commodity = fit_linear(named, len(COMMODITIES) + 1)
 
-    def forward(self, summary: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+    def forward(self, summary: Tensor) -> tuple[Tensor, ...]:
         photo, piece = (rule(summary).softmax(1)[:, 1] for rule in (self.photo_is_produce, self.piece_is_produce))
-        return photo, piece, self.commodity(summary).softmax(1)
+        return photo, piece, self.familiarity(summary), self.commodity(summary).softmax(1)
 
 
 def fit_linear(examples: list[tuple[np.ndarray, int]], classes: int) -> nn.Linear:

@@ -4,10 +4,11 @@ from dataclasses import replace
 
 import numpy as np
 import torch
+from sklearn.linear_model import LogisticRegression
 from torch import Tensor, nn
 from torch.nn import functional
 
-from .backbone import TAPPED_BLOCKS, WIDTH, normalise
+from .backbone import PATCH_PX, TAPPED_BLOCKS, WIDTH, normalise
 from .cut_outs import CUT_OUT_PX, CutOut
 from .fitting import fit
 from .painted_faults import FAULT_TYPES
@@ -19,6 +20,9 @@ MAP_PX = CUT_OUT_PX // 2
 COARSE, FINE = 96, 12
 # How many examples of each kind a batch holds.
 BATCH = {"sound": 10, "painted": 7, "rendered": 3, "estimated": 9, "defective": 3}
+# In logits. The verdict on the whole piece settles doubtful pixels, but cannot hide a clear spot or invent one.
+VERDICT_OFFSET = 0.5
+VERDICT_LIMITS = (-1.5, 1.0)
 
 
 class Skin(nn.Module):
@@ -33,10 +37,11 @@ class Skin(nn.Module):
         )
         self.fine = nn.Sequential(nn.ReLU(), nn.Conv2d(FINE, FINE, 3, padding=1), nn.ReLU(), nn.Conv2d(FINE, 1, 1))
         self.kind = nn.Linear(COARSE, len(FAULT_TYPES))
+        self.verdict = nn.Linear(len(TAPPED_BLOCKS) * WIDTH, 1)
 
     def logits(self, pixels: Tensor, mask: Tensor, patches: Tensor, earthy: Tensor) -> tuple[Tensor, Tensor]:
         mask = mask.float()[:, None]
-        on_piece = functional.avg_pool2d(mask, 14)
+        on_piece = functional.avg_pool2d(mask, PATCH_PX)
         features = self.narrow(patches).permute(0, 3, 1, 2)
         context = self.context(torch.cat([weighted_mean(features, on_piece), earthy[:, None]], dim=1))
         hints = self.hints(self.coarse(functional.gelu(features + context[..., None, None])))
@@ -47,16 +52,35 @@ class Skin(nn.Module):
         detail = self.detail(torch.cat([colours, contrast, mask], dim=1).contiguous(memory_format=torch.channels_last))
         faults = enlarged[:, :1] + self.fine(detail + enlarged[:, 1:])
 
-        attention = functional.avg_pool2d(faults.detach().sigmoid() * mask, 7)
+        attention = functional.avg_pool2d(faults.detach().sigmoid() * mask, PATCH_PX // 2)
         return faults, self.kind(weighted_mean(features, attention))
 
     def forward(self, pixels: Tensor, mask: Tensor, patches: Tensor, earthy: Tensor) -> tuple[Tensor, Tensor]:
         faults, kinds = self.logits(pixels, mask, patches, earthy)
+        verdict = (self.verdict(pool_patches(mask, patches))[:, 0] + VERDICT_OFFSET).clamp(*VERDICT_LIMITS)
+        faults = faults + (verdict * (1 - earthy))[:, None, None, None]
         return functional.interpolate(faults, scale_factor=2, mode="bilinear").sigmoid()[:, 0] * mask, kinds.softmax(1)
 
 
 def weighted_mean(features: Tensor, weights: Tensor) -> Tensor:
     return (features * weights).sum((2, 3)) / (weights.sum((2, 3)) + 1e-3)
+
+
+def pool_patches(mask: Tensor, patches: Tensor) -> Tensor:
+    return weighted_mean(patches.permute(0, 3, 1, 2), functional.avg_pool2d(mask.float()[:, None], PATCH_PX))
+
+
+def fit_verdict(skin: Skin, pieces: list[CutOut], patches: np.ndarray, usable: list[int]) -> None:
+    """Sound or defective, as a linear rule on unpainted pieces. It errs in other places than the map does."""
+    chosen = [at for at in usable if not pieces[at].is_painted and pieces[at].commodity not in EARTHY_COMMODITIES]
+    pooled = np.concatenate([pool_patches(*network_inputs([pieces[at]], patches[[at]])[1:3]) for at in chosen])
+    is_defective = [pieces[at].faults is None or bool(pieces[at].faults.any()) for at in chosen]
+    centre, spread = pooled.mean(axis=0), pooled.std(axis=0)
+    rule = LogisticRegression(C=0.001, class_weight="balanced").fit((pooled - centre) / spread, is_defective)
+    weight = rule.coef_ / spread
+    skin.verdict.load_state_dict(
+        {"weight": torch.tensor(weight), "bias": torch.tensor(rule.intercept_ - weight @ centre)}
+    )
 
 
 def kind_of(piece: CutOut) -> str:
@@ -118,4 +142,6 @@ def train_skin(
         types = torch.tensor([FAULT_TYPES.index(piece.fault_type) if piece.fault_type else -1 for piece in batch])
         return map_loss + 0.1 * functional.cross_entropy(kinds, types, ignore_index=-1, label_smoothing=0.05)
 
-    return fit(skin, batch_loss, steps, learning_rate=2e-3, weight_decay=0.1)
+    fit(skin, batch_loss, steps, learning_rate=2e-3, weight_decay=0.1)
+    fit_verdict(skin, pieces, patches, usable)
+    return skin

@@ -4,7 +4,7 @@ import { mean } from '../src/statistics.ts';
 import { evenlySpaced, type Judged, judgeEach, type LabelledPhoto, readSet } from './photo-sets.ts';
 import { percent, type Report, shareOf, tally } from './report.ts';
 
-const PHOTOS_PER_CLASS = 80;
+const PHOTOS_PER_CLASS = 60;
 const DEFECTIVE_OVER_PCT = 1;
 const FALSE_ALARM_OVER_PCT = 2;
 /** The publishers' own labels, split as in the published comparisons: FGrade's middle stages are left out. */

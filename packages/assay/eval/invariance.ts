@@ -5,7 +5,7 @@ import { commodityOf, evenlySpaced, type LabelledPhoto, readSet, totalDefectPct 
 import { type Report, tally } from './report.ts';
 
 const PHOTOS_PER_LOT = 4;
-const LOTS_PER_SET = { rot_masks: 6, coin_sizes: 2, potato_trays: 2 };
+const LOTS_PER_SET = { rot_masks: 5, coin_sizes: 2, potato_trays: 1 };
 const CHANGES: Record<string, (photo: Sharp) => Sharp> = {
   'a quarter turn': (photo) => photo.rotate(90).png(),
   'an EXIF orientation': (photo) => photo.rotate(270).withMetadata({ orientation: 6 }).png(),

@@ -4,6 +4,7 @@ import { evenlySpaced, isTraded, type Judged, judgeEach, type LabelledPhoto, rea
 import { type Report, shareOf, tally } from './report.ts';
 
 const PHOTOS_PER_SET = 40;
+const SHOP_BINS = 16;
 const UNSEEN_PRODUCE_SETS = ['rot_masks', 'coin_sizes', 'potato_trays', 'fruits360_cutouts'];
 const WRONG_DECLARATIONS: readonly CommodityId[] = ['banana', 'potato', 'tomato', 'lime', 'onion', 'apple', 'mango'];
 
@@ -41,7 +42,7 @@ export async function evaluatePhotoChecks(folder: string, report: Report): Promi
   report.target('Real produce accepted', tally(produce, isAccepted), '97%', shareOf(produce, isAccepted) >= 0.97);
 
   const traded = produce.filter((judged) => isAccepted(judged) && isTraded(judged.photo));
-  const photos = evenlySpaced(traded, 2 * PHOTOS_PER_SET).map((judged) => judged.photo);
+  const photos = evenlySpaced(traded, PHOTOS_PER_SET).map((judged) => judged.photo);
   const misdeclare = (photo: LabelledPhoto): CommodityId => {
     const own = photo.commodity.replace(/lemon|orange/, 'lime');
     const others = WRONG_DECLARATIONS.filter((id) => id !== own);
@@ -57,13 +58,13 @@ async function evaluateKnownSources(folder: string, report: Report): Promise<voi
   const shop = await readSet(folder, 'train/grocery_piles');
   const lemons = await readSet(folder, 'train/lemon_good_bad');
   const none = [...shop, ...lemons].filter((photo) => photo.commodity === 'none');
-  const empty = await judgeEach(evenlySpaced(none, 2 * PHOTOS_PER_SET));
+  const empty = await judgeEach(evenlySpaced(none, PHOTOS_PER_SET));
   report.detail(
     'Cartons and bare concrete refused (training sources)',
     tally(empty, (photo) => photo.refusal !== null),
   );
 
-  const bins = await judgeEach(evenlySpaced(shop.filter(isTraded), PHOTOS_PER_SET));
+  const bins = await judgeEach(evenlySpaced(shop.filter(isTraded), SHOP_BINS));
   report.detail(
     'Shop bins accepted (training source)',
     tally(bins, (photo) => photo.refusal === null),

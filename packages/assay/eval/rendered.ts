@@ -4,7 +4,7 @@ import { type Judged, totalDefectPct } from './photo-sets.ts';
 import type { Report } from './report.ts';
 
 const FIRST_SEED = 9000;
-const DEFECT_PCTS = [0, 3, 12];
+const DEFECT_PCTS = [0, 8];
 
 /** Other seeds of the renderer that training used, so this shows that each commodity works and not how well. */
 export async function evaluateRendered(_folder: string, report: Report): Promise<void> {

@@ -18,7 +18,6 @@ export type Examination =
 /** Half of a 12 MP photo's side, which a JPEG decoder gives at a quarter of the cost. */
 const WORKING_SIDE_PX = 2016;
 const LEAST_SIDE_PX = 48;
-const LEAST_PRODUCE_CHANCE = 0.2;
 
 /** Everything that can be learned from one photo on its own. */
 export async function examinePhoto(
@@ -39,21 +38,24 @@ export async function examinePhoto(
 
   const isBulk = commodity === 'black_pepper';
   const recognition = await recognisePhoto(networks, photo);
-  if (recognition.produceChance < LEAST_PRODUCE_CHANCE) return { reason: 'no_produce' };
+  // Training had no black pepper, so there the search for a heap decides alone.
+  if (!isBulk && !(recognition.isProduce && recognition.isFamiliar)) return { reason: 'no_produce' };
 
+  const reference = given.reference && moveReference(given.reference, upright, quarters);
   const scale = await findScale({
     ...photo,
     focalLength35Mm: given.focalLength35Mm ?? readFocalLength35Mm(upright.exif),
-    reference: given.reference && moveReference(given.reference, upright, quarters),
+    reference,
   });
-  const survey = isBulk ? await surveyBulk(photo, scale) : await surveyPieces(networks, commodity, photo, scale);
+  const survey = isBulk
+    ? await surveyBulk(photo, scale)
+    : await surveyPieces(networks, commodity, photo, scale, reference);
   if (survey.samples.length === 0) return { reason: 'no_produce' };
 
   return {
     samples: survey.samples,
     marked: await drawMarks(photo, survey.marks, (4 - quarters) % 4),
     fingerprint: await fingerprint(photo),
-    // A heap of dark grains was found, and what real pepper looks like to the recogniser is unknown.
     showsAnother: !isBulk && showsAnother(commodity, recognition, survey.recognitions),
   };
 }

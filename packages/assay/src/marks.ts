@@ -19,6 +19,7 @@ export interface Marks {
 /** Small photos are enlarged first, so that their lines are as crisp as anyone's. */
 const LEAST_SIDE_PX = 900;
 const MOST_SIDE_PX = 1600;
+const MOST_OUTLINE_POINTS = 160;
 const TINT_OPACITY = 0.38;
 const JPEG_QUALITY = 86;
 
@@ -31,7 +32,8 @@ export async function drawMarks(photo: Picture, { outlines, faults }: Marks, qua
   const linePx = sidePx / 640;
   for (const map of faults) tintDefects(canvas, map, zoom, linePx);
   for (const outline of outlines) {
-    const path = outline.map(({ x, y }) => ({ x: x * zoom, y: y * zoom }));
+    const step = Math.ceil(outline.length / MOST_OUTLINE_POINTS);
+    const path = outline.filter((_, index) => index % step === 0).map(({ x, y }) => ({ x: x * zoom, y: y * zoom }));
     // A faint dark halo keeps the white line visible on a white sheet.
     stroke(canvas, path, 2.2 * linePx, [16, 24, 20], 0.4);
     stroke(canvas, path, linePx, [255, 255, 255], 0.95);
@@ -48,8 +50,9 @@ function tintDefects(canvas: Picture, map: FaultMap, zoom: number, linePx: numbe
   const colour = [1, 3, 5].map((at) => Number.parseInt(DEFECT_COLOURS[map.type].slice(at, at + 2), 16));
   const firstPx = (cell: number, start: number): number => Math.ceil(start * zoom + (cell + 0.5) * scale - 0.5);
   for (let cell = 0; cell < chances.length - width - 1; cell++) {
+    if (Math.max(chances[cell]!, chances[cell + 1]!, chances[cell + width]!, chances[cell + width + 1]!) <= 0.5)
+      continue;
     const [a, b, c, d] = [chances[cell]!, chances[cell + 1]!, chances[cell + width]!, chances[cell + width + 1]!];
-    if (a <= 0.5 && b <= 0.5 && c <= 0.5 && d <= 0.5) continue;
     const [column, row] = [cell % width, Math.floor(cell / width)];
     const slopePerPx = Math.max(1e-4, Math.hypot(b - a + d - c, c - a + d - b) / (2 * scale));
     for (let y = firstPx(row, origin.y); y < firstPx(row + 1, origin.y); y++) {
@@ -65,7 +68,7 @@ function tintDefects(canvas: Picture, map: FaultMap, zoom: number, linePx: numbe
   }
 }
 
-/** Drawn here because an SVG overlay of this size takes longer than finding the pieces did. */
+/** An anti-aliased closed line. Each pixel is blended once, however many segments cover it. */
 function stroke(canvas: Picture, path: readonly Point[], widthPx: number, colour: number[], opacity: number): void {
   const coverage = new Map<number, number>();
   const reach = widthPx / 2 + 0.5;
@@ -76,7 +79,8 @@ function stroke(canvas: Picture, path: readonly Point[], widthPx: number, colour
     const bottom = Math.max(from.y, to.y) + reach;
     for (let y = Math.max(0, Math.floor(Math.min(from.y, to.y) - reach)); y < bottom; y++) {
       for (let x = Math.max(0, Math.floor(Math.min(from.x, to.x) - reach)); x < right; x++) {
-        const [px, py] = [x + 0.5 - from.x, y + 0.5 - from.y];
+        const px = x + 0.5 - from.x;
+        const py = y + 0.5 - from.y;
         const along = clamp((px * dx + py * dy) / (dx * dx + dy * dy || 1), 0, 1);
         const cover = reach - Math.sqrt((px - along * dx) ** 2 + (py - along * dy) ** 2);
         const pixel = y * canvas.width + x;

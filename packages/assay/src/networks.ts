@@ -17,7 +17,7 @@ export interface Networks {
   finder: Network<'maps'>;
   backbone: Network<'patches' | 'summary'>;
   skin: Network<'faults' | 'types'>;
-  recogniser: Network<'photo_is_produce' | 'piece_is_produce' | 'commodities'>;
+  recogniser: Network<'photo_is_produce' | 'piece_is_produce' | 'familiarity' | 'commodities'>;
 }
 
 /** The server shares the machine, and these models are too small to gain from more. */

@@ -25,7 +25,7 @@ export async function findHeaps(picture: Picture, cardOutline: readonly Point[])
   const produce = grey.map((_, at) =>
     Number(darkNearby[at]! > 255 * LEAST_DARK_SHARE && grainNearby[at]! > LEAST_GRAININESS * darkNearby[at]!),
   );
-  return splitPieces({ width, height, produce, depth: produce }, 0).filter(
+  return splitPieces({ width, height, produce, depth: produce, seam: new Float32Array(grey.length) }, 1).filter(
     (heap) => heap.pixels.length >= LEAST_SHARE_OF_PHOTO * grey.length,
   );
 }

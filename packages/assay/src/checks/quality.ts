@@ -1,5 +1,4 @@
 import { brightness, fitWithin, openPicture, type Picture, readPicture } from '../picture.ts';
-import { quantile } from '../statistics.ts';
 import type { UnusableReason } from '../types.ts';
 
 const CHECK_SIDE_PX = 320;
@@ -10,11 +9,12 @@ const LEAST_EDGE_SLOPE = 1;
 const PROBE_BLUR_PX = 2;
 /** The standard deviation of the blur at the checking size: 0.7% of the long side. */
 const MOST_BLUR_PX = 2.3;
+const BINS_PER_LEVEL = 32;
 
 /** Why the photo must be retaken, as far as its light and focus tell. */
 export async function checkQuality(photo: Picture): Promise<UnusableReason | null> {
   const small = await fitWithin(photo, Math.min(CHECK_SIDE_PX, Math.max(photo.width, photo.height)));
-  if (quantile(small.pixels, 0.995) < LEAST_HIGHLIGHT) return 'too_dark';
+  if (highQuantile(small.pixels, 0.995) < LEAST_HIGHLIGHT) return 'too_dark';
 
   const slope = steepEdgeSlope(small);
   if (slope < LEAST_EDGE_SLOPE) return 'no_produce';
@@ -34,5 +34,14 @@ function steepEdgeSlope(picture: Picture): number {
       slopes[at] = Math.sqrt(((grey[at + width + 1]! - grey[at]!) ** 2 + (grey[at + width]! - grey[at + 1]!) ** 2) / 2);
     }
   }
-  return quantile(slopes, 0.998);
+  return highQuantile(slopes, 0.998);
+}
+
+/** For values from 0 to 255. Counting them into narrow bins is many times faster than sorting. */
+function highQuantile(values: Uint8Array | Float32Array, share: number): number {
+  const counts = new Uint32Array(256 * BINS_PER_LEVEL);
+  for (const value of values) counts[Math.floor(value * BINS_PER_LEVEL)]! += 1;
+  let bin = counts.length;
+  for (let above = 0; above <= (1 - share) * values.length; above += counts[bin]!) bin -= 1;
+  return bin / BINS_PER_LEVEL;
 }

@@ -4,9 +4,14 @@ import { mean, sum } from '../statistics.ts';
 import { COMMODITY_IDS, type CommodityId } from '../types.ts';
 
 export interface Recognition {
-  produceChance: number;
+  isProduce: boolean;
   /** In the order of `COMMODITY_IDS`, then one for all other produce. */
   commodityChances: Float32Array;
+}
+
+export interface PhotoRecognition extends Recognition {
+  /** Whether it resembles any photo of produce that training showed. */
+  isFamiliar: boolean;
 }
 
 const PHOTO_SUMMARY_PX = 168;
@@ -18,11 +23,15 @@ const LOOK_ALIKES: readonly (readonly CommodityId[])[] = [
 ];
 const LEAST_CHANCE_OF_DECLARED = 0.04;
 
-export async function recognisePhoto(networks: Networks, photo: Picture): Promise<Recognition> {
+export async function recognisePhoto(networks: Networks, photo: Picture): Promise<PhotoRecognition> {
   const pixels = asInput(await stretch(photo, PHOTO_SUMMARY_PX, PHOTO_SUMMARY_PX));
   const { summary } = await networks.backbone({ pixels });
   const answer = await networks.recogniser({ summary });
-  return { produceChance: answer.photo_is_produce.data[0]!, commodityChances: answer.commodities.data };
+  return {
+    isProduce: answer.photo_is_produce.data[0]! > 0.5,
+    isFamiliar: answer.familiarity.data[0]! > 0,
+    commodityChances: answer.commodities.data,
+  };
 }
 
 /** An honest seller must not be accused, so the photo as a whole and its pieces must both rule the commodity out. */

@@ -29,18 +29,17 @@ const SIDE_PX = { least: 96, most: 960 };
 const SIDE_MULTIPLE_PX = 32;
 /** Anything smaller than this share of the typical piece's area is a stalk, a crumb or a glimpse of the layer below. */
 const LEAST_AREA_SHARE = 0.1;
-/** Long and knobbly pieces have waists of their own, so only a deeper valley parts two of them. */
-const SEAM_DEPTHS: Partial<Record<CommodityId, number>> = { banana: 0.3, chilli: 0.4, ginger: 0.15 };
-const ROUND_SEAM_DEPTH = 0.45;
+/** The knobs of one ginger root press on each other as separate pieces do, so it takes more to part them. */
+const LEAST_SEAM = { ginger: 0.7, other: 0.35 };
 
 /** Outlines every piece, largest first. It looks at three scales, then again at the one that suits the pieces. */
 export async function findPieces(networks: Networks, commodity: CommodityId, photo: Picture): Promise<Piece[]> {
-  const seamDepth = SEAM_DEPTHS[commodity] ?? ROUND_SEAM_DEPTH;
+  const leastSeam = commodity === 'ginger' ? LEAST_SEAM.ginger : LEAST_SEAM.other;
   const reduced = await fitWithin(photo, Math.min(SIDE_PX.most, Math.max(photo.width, photo.height)));
   const looks: Look[] = [];
   for (const sidePx of SCOUTING_SIDES_PX) {
     const maps = await mapPieces(networks, reduced, sidePx, 2);
-    const regions = splitPieces(maps, seamDepth);
+    const regions = splitPieces(maps, leastSeam);
     if (regions.length === 0) continue;
     const merit = sum(regions.map((region) => meritOf(region, maps, 2)));
     const confidence = (merit * maps.produce.length) / sum(regions.map((region) => region.pixels.length));
@@ -54,7 +53,7 @@ export async function findPieces(networks: Networks, commodity: CommodityId, pho
   // Whole steps keep the final look the same when the estimate moves a little, as it does with JPEG quality.
   const sidePx = clamp(Math.round(2 ** (Math.round(3 * Math.log2(best.sidePx)) / 3)), SIDE_PX.least, SIDE_PX.most);
   const maps = await mapPieces(networks, reduced, sidePx, 1);
-  const found = splitPieces(maps, seamDepth).sort((a, b) => b.pixels.length - a.pixels.length);
+  const found = splitPieces(maps, leastSeam).sort((a, b) => b.pixels.length - a.pixels.length);
   const leastArea = LEAST_AREA_SHARE * typicalArea(found);
   const regions = found.filter((region) => region.pixels.length >= leastArea);
   const whole = findWhole(regions, maps);
@@ -85,7 +84,7 @@ async function mapPieces(networks: Networks, photo: Picture, sidePx: number, ste
     }
     return values;
   };
-  return { width, height, produce: layer(0), depth: layer(1) };
+  return { width, height, produce: layer(0), depth: layer(1), seam: layer(2) };
 }
 
 /** The share of the photo that a region explains, less for doubt and for a size that the finder does not know. */

@@ -1,7 +1,8 @@
 import type { Point } from '../picture.ts';
+import { mean } from '../statistics.ts';
 import { smoothOutline, traceOutline } from './polygon.ts';
 
-/** Two values from 0 to 1 for each pixel. */
+/** Three values from 0 to 1 for each pixel. */
 export interface PieceMaps {
   width: number;
   height: number;
@@ -9,6 +10,8 @@ export interface PieceMaps {
   produce: Float32Array;
   /** 0 on a piece's edge and 1 along its middle, whatever its size or shape. */
   depth: Float32Array;
+  /** The chance that two pieces meet here. */
+  seam: Float32Array;
 }
 
 export interface Region {
@@ -17,53 +20,98 @@ export interface Region {
 }
 
 const DEPTH_LEVELS = 64;
-/** A summit is a piece of its own if it is this high and the valley to its neighbour this deep. */
+/** A summit may be a piece of its own if it is this high and the valley to its neighbour this deep. */
 const LEAST_SUMMIT_DEPTH = 0.4;
-const LEAST_VALLEY_DEPTH = 0.2;
+const LEAST_VALLEY_DEPTH = 0.15;
 const LEAST_REGION_PIXELS = 20;
+const NOT_PRODUCE = -1;
 
-/**
- * Separates touching pieces by flooding the depth map from its summits downwards. A valley that does not reach
- * down to `seamDepth` is a waist of one piece and not a seam between two.
- */
-export function splitPieces(maps: PieceMaps, seamDepth: number): Region[] {
-  const { width, height, depth } = maps;
-  const summitOf = new Int32Array(width * height).fill(-1);
-  const findSummit = (pixel: number): number => {
-    let at = pixel;
-    while (summitOf[at] !== at) at = summitOf[at] = summitOf[summitOf[at]!]!;
-    return at;
-  };
+/** Groups of pixels, each named by its summit: the pixel that lies deepest inside it. */
+class Basins {
+  readonly #parents: Int32Array;
+  readonly #depth: Float32Array;
 
-  for (const pixel of highestFirst(maps)) {
-    const above = neighbours(pixel, width, height).filter((neighbour) => summitOf[neighbour] !== -1);
-    summitOf[pixel] = above.length > 0 ? findSummit(above.reduce((a, b) => (depth[b]! > depth[a]! ? b : a))) : pixel;
-    for (const neighbour of above) {
-      const own = findSummit(pixel);
-      const other = findSummit(neighbour);
-      if (own === other) continue;
-      const [lower, higher] = depth[own]! < depth[other]! ? [own, other] : [other, own];
-      const summit = depth[lower]!;
-      const isSeam = depth[pixel]! <= Math.min(seamDepth, summit - LEAST_VALLEY_DEPTH);
-      if (summit < LEAST_SUMMIT_DEPTH || !isSeam) summitOf[lower] = higher;
-    }
+  constructor(depth: Float32Array) {
+    this.#parents = new Int32Array(depth.length).fill(NOT_PRODUCE);
+    this.#depth = depth;
   }
 
+  add(pixel: number, toBasinOf: number): void {
+    this.#parents[pixel] = toBasinOf;
+  }
+
+  summitOf(pixel: number): number {
+    const parents = this.#parents;
+    if (parents[pixel] === NOT_PRODUCE) return NOT_PRODUCE;
+    let at = pixel;
+    while (parents[at] !== at) at = parents[at] = parents[parents[at]!]!;
+    return at;
+  }
+
+  join(first: number, second: number): void {
+    const [a, b] = [this.summitOf(first), this.summitOf(second)];
+    if (this.#depth[a]! < this.#depth[b]!) this.#parents[a] = b;
+    else this.#parents[b] = a;
+  }
+}
+
+/**
+ * Separates touching pieces: floods the depth map from its summits downwards, then joins again the neighbours whose
+ * shared border is less than `leastSeam` likely to be a seam.
+ */
+export function splitPieces(maps: PieceMaps, leastSeam: number): Region[] {
+  const { width, depth } = maps;
+  const basins = flood(maps);
+  for (const { sides, seams } of borders(basins, maps)) if (mean(seams) < leastSeam) basins.join(...sides);
+
   const members = new Map<number, number[]>();
-  for (let pixel = 0; pixel < summitOf.length; pixel++) {
-    if (summitOf[pixel] === -1) continue;
-    const summit = findSummit(pixel);
-    summitOf[pixel] = summit;
+  for (let pixel = 0; pixel < depth.length; pixel++) {
+    const summit = basins.summitOf(pixel);
+    if (summit === NOT_PRODUCE) continue;
     if (!members.has(summit)) members.set(summit, []);
     members.get(summit)!.push(pixel);
   }
   return [...members]
     .filter(([summit, pixels]) => depth[summit]! >= LEAST_SUMMIT_DEPTH && pixels.length >= LEAST_REGION_PIXELS)
     .map(([summit, pixels]) => {
-      const isInside = (x: number, y: number): boolean => x >= 0 && x < width && summitOf[y * width + x] === summit;
+      const isInside = (x: number, y: number): boolean =>
+        x >= 0 && x < width && y >= 0 && y < maps.height && basins.summitOf(y * width + x) === summit;
       const start = { x: pixels[0]! % width, y: Math.floor(pixels[0]! / width) };
-      return { pixels, outline: smoothOutline(traceOutline(isInside, start), 2) };
+      return { pixels, outline: smoothOutline(traceOutline(isInside, start), 3) };
     });
+}
+
+function flood(maps: PieceMaps): Basins {
+  const { width, height, depth } = maps;
+  const basins = new Basins(depth);
+  for (const pixel of highestFirst(maps)) {
+    const above = neighbours(pixel, width, height).filter((neighbour) => basins.summitOf(neighbour) !== NOT_PRODUCE);
+    basins.add(pixel, above.length > 0 ? above.reduce((a, b) => (depth[b]! > depth[a]! ? b : a)) : pixel);
+    for (const neighbour of above) {
+      const own = basins.summitOf(pixel);
+      const other = basins.summitOf(neighbour);
+      if (own === other) continue;
+      const lower = Math.min(depth[own]!, depth[other]!);
+      if (lower < LEAST_SUMMIT_DEPTH || lower - depth[pixel]! < LEAST_VALLEY_DEPTH) basins.join(own, other);
+    }
+  }
+  return basins;
+}
+
+function borders(basins: Basins, { width, height, seam }: PieceMaps): { sides: [number, number]; seams: number[] }[] {
+  const found = new Map<string, { sides: [number, number]; seams: number[] }>();
+  for (let pixel = 0; pixel < seam.length; pixel++) {
+    const own = basins.summitOf(pixel);
+    if (own === NOT_PRODUCE) continue;
+    for (const neighbour of neighbours(pixel, width, height)) {
+      const other = basins.summitOf(neighbour);
+      if (other <= own) continue;
+      const key = `${own} ${other}`;
+      if (!found.has(key)) found.set(key, { sides: [own, other], seams: [] });
+      found.get(key)!.seams.push((seam[pixel]! + seam[neighbour]!) / 2);
+    }
+  }
+  return [...found.values()];
 }
 
 function highestFirst({ produce, depth }: PieceMaps): number[] {

@@ -2,12 +2,12 @@ import { type Colour, toLab } from '../colour/lab.ts';
 import { describeColour } from '../colour/score.ts';
 import type { Sample } from '../measurements.ts';
 import type { Networks } from '../networks.ts';
-import type { Picture, Point } from '../picture.ts';
+import type { Picture } from '../picture.ts';
 import { refineOutline, type Scale, SIZE_MEASURES } from '../scale/index.ts';
 import { type CutOut, cutOut } from '../skin/cut-out.ts';
 import { type Inspection, inspectPiece } from '../skin/inspect.ts';
 import type { Survey } from '../survey.ts';
-import type { CommodityId } from '../types.ts';
+import type { CommodityId, ScaleReference } from '../types.ts';
 import { findPieces, type Piece } from './find.ts';
 import { centreOf, contains } from './polygon.ts';
 
@@ -15,8 +15,7 @@ import { centreOf, contains } from './polygon.ts';
 const MOST_PIECES = 120;
 /** A photo of few pieces can afford several looks at each, and needs them: no crowd averages its errors out. */
 const VIEWS_PER_PHOTO = 12;
-/** Low, because turning away a piece that is rotten beyond recognition would raise the lot's grade. */
-const LEAST_PRODUCE_CHANCE = 0.1;
+const LARGEST_COIN_MM = 33;
 const PIXELS_PER_COLOUR_SAMPLE = 13;
 const LEAST_COLOUR_SAMPLES = 20;
 
@@ -26,33 +25,41 @@ export async function surveyPieces(
   commodity: CommodityId,
   photo: Picture,
   scale: Scale | null,
+  reference: ScaleReference | undefined,
 ): Promise<Survey> {
   const isOnCard = ({ outline }: Piece): boolean => contains(scale?.cardOutline ?? [], centreOf(outline));
   const pieces = (await findPieces(networks, commodity, photo))
-    .filter((piece) => !isOnCard(piece))
+    .filter((piece) => !isOnCard(piece) && !isCoin(piece, reference))
     .slice(0, MOST_PIECES);
   const views = [4, 2].find((count) => count * pieces.length <= VIEWS_PER_PHOTO) ?? 1;
-  const measureMm = (outline: Point[]): number | null =>
-    scale?.measureMm(refineOutline(photo, outline), SIZE_MEASURES[commodity], commodity) ?? null;
 
   const survey: Survey = { samples: [], marks: { outlines: [], faults: [] }, recognitions: [] };
-  for (const { outline, isWhole } of pieces) {
+  for (const found of pieces) {
+    const outline = refineOutline(photo, found.outline);
     const piece = cutOut(photo, outline);
     const inspection = await inspectPiece(networks, commodity, piece, views);
-    if (inspection.produceChance < LEAST_PRODUCE_CHANCE) continue;
+    if (!inspection.isProduce) continue;
 
     const { skinPixels, defects, colours } = readSkin(piece, inspection, scale);
     survey.samples.push({
       skinArea: (skinPixels * piece.photoPxPerPx ** 2) / (photo.width * photo.height),
       defects,
       colour: describeColour(commodity, colours),
-      sizeMm: isWhole ? measureMm(outline) : null,
+      sizeMm: found.isWhole && scale ? scale.measureMm(outline, SIZE_MEASURES[commodity], commodity) : null,
     });
     survey.marks.outlines.push(outline);
     survey.marks.faults.push(inspection.faults);
     survey.recognitions.push(inspection);
   }
   return survey;
+}
+
+/** A coin that the seller marked is as round as a fruit, and would be sized as the lot's smallest. */
+function isCoin({ outline }: Piece, reference: ScaleReference | undefined): boolean {
+  if (!reference || reference.mm > LARGEST_COIN_MM) return false;
+  const { x1, y1, x2, y2 } = reference;
+  const centre = centreOf(outline);
+  return Math.hypot(centre.x - (x1 + x2) / 2, centre.y - (y1 + y2) / 2) < Math.hypot(x2 - x1, y2 - y1) / 2;
 }
 
 function readSkin(

@@ -29,12 +29,13 @@ export function cutOut(photo: Picture, outline: readonly Point[]): CutOut {
 
 /** Averages several bilinear samples for each pixel, so that shrinking does not turn skin texture into noise. */
 function sampleSquare({ pixels, width, height }: Picture, origin: Point, photoPxPerPx: number): Buffer {
-  const samples = Math.min(MOST_SAMPLES_PER_SIDE, Math.ceil(photoPxPerPx));
+  const samples = Math.min(MOST_SAMPLES_PER_SIDE, Math.max(1, Math.round(photoPxPerPx)));
   const positions = (start: number, limit: number): Float32Array =>
     Float32Array.from({ length: CUT_OUT_PX * samples }, (_, index) =>
       Math.max(0, Math.min(limit - 1.001, start + ((index + 0.5) * photoPxPerPx) / samples - 0.5)),
     );
   const [xs, ys] = [positions(origin.x, width), positions(origin.y, height)];
+  const weight = 1 / samples ** 2;
   const totals = new Float32Array(CUT_OUT_PX * CUT_OUT_PX * 3);
   for (let row = 0; row < ys.length; row++) {
     const y = Math.floor(ys[row]!);
@@ -48,9 +49,9 @@ function sampleSquare({ pixels, width, height }: Picture, origin: Point, photoPx
         const below = above + width * 3;
         const upper = pixels[above]! + across * (pixels[above + 3]! - pixels[above]!);
         const lower = pixels[below]! + across * (pixels[below + 3]! - pixels[below]!);
-        totals[target + channel]! += upper + down * (lower - upper);
+        totals[target + channel]! += weight * (upper + down * (lower - upper));
       }
     }
   }
-  return Buffer.from(new Uint8Array(totals.map((total) => total / samples ** 2 + 0.5)).buffer);
+  return Buffer.from(new Uint8ClampedArray(totals).buffer);
 }

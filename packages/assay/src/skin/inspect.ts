@@ -43,7 +43,7 @@ export async function inspectPiece(
   const { width, origin, photoPxPerPx } = piece;
   return {
     faults: { chances: average(faults), width, origin, photoPxPerPx, type: nameFault(average(types)) },
-    produceChance: recognised.piece_is_produce.data[0]!,
+    isProduce: recognised.piece_is_produce.data[0]! > 0.5,
     commodityChances: recognised.commodities.data,
   };
 }
@@ -56,8 +56,9 @@ function average(lists: readonly Float32Array[]): Float32Array {
   return lists.length === 1 ? lists[0]! : lists[0]!.map((_, at) => sum(lists.map((list) => list[at]!)) / lists.length);
 }
 
-/** Fills `target` with the square turned clockwise. */
+/** The square turned clockwise, in `target` unless there is no turn. */
 function turned<Square extends Uint8Array | Float32Array>(square: Square, quarters: number, target: Square): Square {
+  if (quarters === 0) return square;
   const channels = square.length / CUT_OUT_PX ** 2;
   for (let pixel = 0; pixel < CUT_OUT_PX ** 2; pixel++) {
     let from = pixel;
