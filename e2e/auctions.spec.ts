@@ -1,4 +1,4 @@
-import { auctionsApi, DAY_MS, EXTENSION_MS, type Lot, lotsApi, SECOND_MS, tradesApi } from '@horti/core';
+import { auctionsApi, DAY_MS, EXTENSION_MS, HEARTBEAT_MS, type Lot, lotsApi, SECOND_MS, tradesApi } from '@horti/core';
 import { expect } from '@playwright/test';
 import { DESK, test } from './support/fixtures.ts';
 import { ASSAY_TIMEOUT_MS, type Market } from './support/market.ts';
@@ -7,6 +7,7 @@ import {
   errorAt,
   expectTradeStatus,
   input,
+  openTab,
   placeBid,
   publish,
   secondsLeft,
@@ -148,6 +149,63 @@ test("case 15: an end picked in Manaus is one moment, shown in each viewer's zon
   await expect(shown(saoPaulo, /^Ends\d+ \w+.* 18:00$/)).toBeVisible();
   await expect(shown(rioBranco, /^Ends\d+ \w+.* 16:00$/)).toBeVisible();
   await expect(rioBranco.getByRole('timer')).toHaveText(await saoPaulo.getByRole('timer').innerText());
+});
+
+test('a bid whose reply was lost is sent again under the same key, and counts once', async ({ market, visit }) => {
+  const { id } = await market.openLot({ mode: 'auction' });
+  const page = await visit(`/lots/${id}`, { as: await market.trader('buyer') });
+  const keys: (string | undefined)[] = [];
+  await page.route('**/bids', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    keys.push(route.request().headers()['idempotency-key']);
+    const response = await route.fetch();
+    return keys.length === 1 ? route.abort() : route.fulfill({ response });
+  });
+  await button(page, 'Place bid').click();
+  await button(page, 'Review bid').click();
+  await button(page, 'Confirm bid').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('We could not reach the exchange.');
+
+  await button(page, 'Confirm bid').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(shown(page, 'You lead')).toBeVisible();
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+  expect(await market.lot(id)).toMatchObject({ topBid: '10.00', bidCount: 1 });
+});
+
+test('case 21: after a suspension with a dead socket, the app returns with the new bid, the new end and one notice', async ({
+  market,
+  visit,
+}) => {
+  const lot = await market.openLot({ mode: 'auction', reservePrice: '8.00' });
+  const params = { id: lot.id };
+  const [buyer, rival] = [await market.trader('buyer'), await market.trader('buyer')];
+  await market.call(buyer, auctionsApi.bid, { params, body: { amountPerUnit: '8.00' } });
+  const page = await visit('/inbox', { as: buyer });
+  const sockets: { isDead: boolean }[] = [];
+  await page.routeWebSocket('**/api/live', (socket) => {
+    const state = { isDead: false };
+    sockets.push(state);
+    socket.connectToServer().onMessage((message) => state.isDead || socket.send(message));
+  });
+  await page.goto(`/lots/${lot.id}`);
+  await expect(shown(page, /^Live$/)).toBeVisible();
+  await expect(shown(page, 'You lead')).toBeVisible();
+
+  for (const socket of sockets) socket.isDead = true;
+  await leave(market, lot, 100);
+  await market.call(rival, auctionsApi.bid, { params, body: { amountPerUnit: '9.50' } });
+  await expect(page.getByText('R$9.50')).toHaveCount(0);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  // Well before a missed heartbeat would have forced the reconnection.
+  await expect(shown(page, 'R$9.50')).toBeVisible({ timeout: HEARTBEAT_MS / 2 });
+  await expect(shown(page, /^Extended:/)).toBeVisible();
+  expect(await secondsLeft(page)).toBeGreaterThan(120);
+  await button(page, 'Back').click();
+  await openTab(page, 'Inbox');
+  await expect(page.getByRole('link', { name: /^You were outbid/ })).toHaveCount(1);
 });
 
 function endOf({ endsAt }: Lot): number {

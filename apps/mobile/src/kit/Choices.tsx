@@ -148,6 +148,8 @@ const useStyles = makeStyles((theme) => ({
   chipTarget: { minHeight: SIZE.touch, justifyContent: 'center', maxWidth: '100%', borderRadius: RADIUS.pill },
   chip: {
     minHeight: 40,
+    minWidth: SIZE.touch,
+    justifyContent: 'center',
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

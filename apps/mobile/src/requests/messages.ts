@@ -1,7 +1,7 @@
 import { defineMessages } from '../platform/index.ts';
 
 export const useMessages = defineMessages('requests', {
-  listTitle: { en: 'Requests', pt: 'Pedidos de compra' },
+  listTitle: { en: 'Requests', pt: 'Pedidos' },
   request: { en: 'Request', pt: 'Pedido de compra' },
   newRequest: { en: 'New request', pt: 'Novo pedido' },
   show: { en: 'Requests to show', pt: 'Pedidos a mostrar' },
