@@ -71,8 +71,8 @@ function lightScene(
   };
   return {
     toWindow: [Math.cos(bearing) * Math.cos(elevation), Math.sin(bearing) * Math.cos(elevation), Math.sin(elevation)],
-    windowLight: light(stage.walls ? 0.7 : 0.6, 0.03),
-    roomLight: light(stage.walls ? 0.62 : 0.52, -0.03),
+    windowLight: light(stage.walls ? 0.78 : 0.6, 0.03),
+    roomLight: light(stage.walls ? 0.56 : 0.52, -0.03),
     produceColour,
     groundColour: stage.walls ? produceColour : tableColour,
     occluders: occluderGrid(stage.spheres),
@@ -82,8 +82,10 @@ function lightScene(
 
 function encode(pixels: Uint8Array, { camera, focalLength35Mm }: Stage, blurPx: number | undefined): Promise<Buffer> {
   const image = sharp(pixels, { raw: { width: camera.width, height: camera.height, channels: 3 } });
-  return (blurPx ? image.blur({ sigma: blurPx, precision: 'float', minAmplitude: 0.01 }) : image)
+  // A lens blurs light, not sRGB values.
+  if (blurPx) image.pipelineColourspace('scrgb').blur({ sigma: blurPx, precision: 'float', minAmplitude: 0.01 });
+  return image
     .withExif({ IFD2: { FocalLengthIn35mmFilm: String(focalLength35Mm) } })
-    .jpeg({ quality: JPEG_QUALITY, chromaSubsampling: '4:4:4' })
+    .jpeg({ quality: JPEG_QUALITY, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
 }

@@ -66,10 +66,18 @@ export function illuminate(lighting: Lighting, point: Vec3, normal: Vec3, pieceI
     if (ahead <= 0) continue;
     const penumbra = ahead * PENUMBRA_SLOPE + 0.08 * radius;
     const miss = Math.sqrt(Math.max(0, squared - ahead * ahead)) - radius;
-    if (miss < penumbra) window *= 1 - strength * smoothstep(penumbra, -penumbra, miss);
+    if (miss >= penumbra) continue;
+    const shade = Math.min(1, 0.5 - (0.5 * miss) / penumbra);
+    window *= 1 - strength * shade * shade * (3 - 2 * shade);
   }
   if (!walls) return { window, room };
-  return { window: window * windowPastWalls(walls, point, toWindow), room: room * roomPastWalls(walls, point) };
+  // Far pieces, which are not counted one by one, close off the bottom of a pile.
+  const isInside = insideMm(walls, point[0], point[1]) > -3;
+  const open = isInside ? mix(0.12, 1, smoothstep(0, 1.15 * walls.heightMm, point[2])) : 1;
+  return {
+    window: window * Math.sqrt(open) * windowPastWalls(walls, point, toWindow),
+    room: room * open * roomPastWalls(walls, point),
+  };
 }
 
 /** The light that reaches a point from everything but the window itself, for one colour channel. */
@@ -81,7 +89,7 @@ export function ambientLight(
 ): number {
   const surroundings = mix(0.85 * lighting.groundColour[channel]!, 1, clamp(0.55 + 0.5 * upward, 0, 1));
   // Little light is left to bounce at the bottom of a pile.
-  const bounce = (1 - room) * lighting.produceColour[channel]! * (0.1 + 0.95 * room + 0.15 * window);
+  const bounce = (1 - room) * lighting.produceColour[channel]! * (0.035 + 0.95 * room + 0.12 * window);
   return lighting.roomLight[channel]! * (room * surroundings + bounce);
 }
 

@@ -47,6 +47,8 @@ const SIZE_SPREAD = 0.045;
 const TRIES_TO_SPREAD = 260;
 /** Stems and bulges reach beyond a piece's spheres. */
 const CLEARANCE = 1.1;
+/** In a pile, pieces settle into each other's hollows a little closer than their spheres allow. */
+const NESTLING = 0.96;
 
 /** Lays pieces out in one layer, each resting on the table. Stops short of `count` when no room is left. */
 export function spreadOut(stock: Stock, { count, area, spacing, allows }: Spread, random: Random): Packing {
@@ -82,8 +84,8 @@ export function pileUp(stock: Stock, { count, area, floorAt, tries }: Pile, rand
   const packedHeading = random.angle();
   for (let turn = 0; turn < count; turn++) {
     const { shape, scale } = packer.nextPiece();
-    const [spin, lean] = restingAngles(stock.habit, isSlender ? 0.3 : 0.85, random);
-    const rotation = orientation(spin, lean, isSlender ? packedHeading + 0.3 * random.normal() : random.angle());
+    const [spin, lean] = restingAngles(stock.habit, isSlender ? 0.3 : 0.75, random);
+    const rotation = orientation(spin, lean, isSlender ? packedHeading + 0.22 * random.normal() : random.angle());
     const spheres = spheresOf(shape, rotation, scale);
     let best = { x: area.x, y: area.y, z: Number.POSITIVE_INFINITY, depth: Number.POSITIVE_INFINITY };
     for (let attempt = 0; attempt < tries; attempt++) {
@@ -92,7 +94,8 @@ export function pileUp(stock: Stock, { count, area, floorAt, tries }: Pile, rand
       const x = shakeMm ? best.x + random.within(shakeMm) : area.x + random.within(area.halfWidthMm);
       const y = shakeMm ? best.y + random.within(shakeMm) : area.y + random.within(area.halfDepthMm);
       const z = packer.restingHeight(spheres, x, y, floorAt);
-      const depth = z - (floorAt(x, y, 0) ?? 0);
+      // Among places at one level, the one nearest a corner wins, which packs the bottom layer tightly.
+      const depth = z + 0.004 * (x + 1.7 * y);
       if (depth < best.depth) best = { x, y, z, depth };
     }
     if (Number.isFinite(best.z)) packer.place(shape, rotation, scale, best.x, best.y, best.z);
@@ -149,7 +152,8 @@ class Packer implements Packing {
       if (floor === null) return Number.POSITIVE_INFINITY;
       height = Math.max(height, floor + own.radius - own.z);
       for (const other of this.grid.near(x + own.x, y + own.y)) {
-        const overlap = (own.radius + other.radius) ** 2 - (other.x - x - own.x) ** 2 - (other.y - y - own.y) ** 2;
+        const overlap =
+          (NESTLING * (own.radius + other.radius)) ** 2 - (other.x - x - own.x) ** 2 - (other.y - y - own.y) ** 2;
         if (overlap > 0) height = Math.max(height, other.z + Math.sqrt(overlap) - own.z);
       }
     }

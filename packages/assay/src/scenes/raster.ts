@@ -131,7 +131,7 @@ function drawTriangle(raster: Raster, index: number, triangle: number): void {
       pixel <= last;
       pixel++, weightB += cy * perArea, weightC -= by * perArea
     ) {
-      if (Math.min(weightB, weightC, 1 - weightB - weightC) < SEAM_TOLERANCE) continue;
+      if (weightB < SEAM_TOLERANCE || weightC < SEAM_TOLERANCE || 1 - weightB - weightC < SEAM_TOLERANCE) continue;
       const near = nearA + weightB * nearB + weightC * nearC;
       const rival = pieceAt[pixel]!;
       if (near <= nearness[pixel]!) {

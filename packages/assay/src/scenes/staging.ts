@@ -65,26 +65,30 @@ function stageTray(options: SceneOptions, random: Random): Stage {
 function stageCrate(options: SceneOptions, random: Random): Stage {
   const isBulk = options.commodity === 'black_pepper';
   const { areaMm2, widthMm } = pieceSize(options);
-  const fieldMm = isBulk ? 24 * widthMm : Math.sqrt(areaMm2) * (widthMm < 25 ? 7.5 : 5.7) * random.between(0.92, 1.1);
-  const layers = widthMm ** 2 < areaMm2 / 2 ? 2.1 : 2.3;
-  const walls = { halfWidthMm: 0.5 * fieldMm, halfDepthMm: 0.39 * fieldMm, heightMm: 1.9 * widthMm };
-  if (isBulk) Object.assign(walls, { halfWidthMm: 0.64 * fieldMm, halfDepthMm: 0.54 * fieldMm });
+  const isSlender = widthMm ** 2 < areaMm2 / 3;
+  const fieldMm = isBulk ? 17 * widthMm : Math.sqrt(areaMm2) * (isSlender ? 6 : 5.2) * random.between(0.92, 1.1);
+  const layers = isBulk ? 3 : isSlender ? 3.4 : 2.5;
+  const walls = {
+    halfWidthMm: (isBulk ? 0.64 : 0.53) * fieldMm,
+    halfDepthMm: (isBulk ? 0.54 : 0.42) * fieldMm,
+    heightMm: (isSlender ? 3.2 : 2) * Math.min(widthMm, 0.18 * fieldMm),
+  };
   const focalLength35Mm = random.pick(CLOSE_UP_LENSES_MM);
   const camera = aimCamera({
     ...frame(options),
     focalLength35Mm,
-    target: [random.within(0.03 * fieldMm), random.between(0, 0.04 * fieldMm), walls.heightMm],
+    target: [random.within(0.03 * fieldMm), random.within(0.02 * fieldMm), 1.1 * walls.heightMm],
     distanceMm: options.distanceMm ?? distanceForField(fieldMm, focalLength35Mm),
-    tiltDeg: options.tiltDeg ?? random.between(12, 26),
-    headingDeg: random.within(9),
+    tiltDeg: options.tiltDeg ?? random.between(10, 22),
+    headingDeg: random.within(7),
   });
   const floorAt = (x: number, y: number, radius: number): number | null => {
     return Math.abs(x) + radius > walls.halfWidthMm || Math.abs(y) + radius > walls.halfDepthMm ? null : 2;
   };
   const count = Math.round((0.8 * layers * 4 * walls.halfWidthMm * walls.halfDepthMm) / areaMm2);
-  const pile = { count, area: { x: 0, y: 0, ...walls }, floorAt, tries: isBulk ? 24 : 240 };
+  const pile = { count, area: { x: 0, y: 0, ...walls }, floorAt, tries: isBulk ? 40 : isSlender ? 120 : 400 };
   const { pieces, spheres } = pileUp(stockFor(options, camera, walls.heightMm, random), pile, random);
-  const props = crate(options.crate ?? random.pick(['wood', ...CRATE_KINDS]), walls, random);
+  const props = crate(options.crate ?? random.pick(['wood', 'wood', ...CRATE_KINDS]), walls, random);
   return { pieces, spheres, camera, focalLength35Mm, props, walls, card: null };
 }
 
@@ -102,7 +106,7 @@ function stockFor(options: SceneOptions, camera: Camera, heightMm: number, rando
   const habit = HABITS[options.commodity];
   const { sizeMm, widthMm } = pieceSize(options);
   const girthPx = (Math.PI * widthMm * camera.focalPx) / (camera.position[2] - heightMm);
-  const columns = Math.round(clamp(girthPx / PX_PER_MESH_EDGE, sizeMm < 10 ? 9 : 30, 56) * habit.intricacy);
+  const columns = Math.round(clamp(girthPx / PX_PER_MESH_EDGE, sizeMm < 10 ? 9 : 28, 50) * habit.intricacy);
   const shapes = Array.from({ length: SHAPES_PER_SCENE }, () => growShape(options.commodity, columns, random));
   return { shapes, habit, sizeMm };
 }
@@ -147,7 +151,7 @@ function heap(stock: Stock, x: number, radiusMm: number, allows: (sphere: Sphere
     const isInside = Math.hypot(pointX - x, y / 1.15) < rimMm;
     return isInside && allows({ x: pointX, y, z: radius, radius, density: 1, pieceId: 0 }) ? 0 : null;
   };
-  const count = Math.min(MOST_PEPPERCORNS, Math.round(8 * (radiusMm / stock.sizeMm) ** 2));
+  const count = Math.min(MOST_PEPPERCORNS, Math.round(9 * (radiusMm / stock.sizeMm) ** 2));
   const area = { x, y: 0, halfWidthMm: 1.1 * radiusMm, halfDepthMm: 1.25 * radiusMm };
-  return pileUp(stock, { count, area, floorAt, tries: 12 }, random);
+  return pileUp(stock, { count, area, floorAt, tries: 30 }, random);
 }

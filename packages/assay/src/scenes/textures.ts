@@ -90,7 +90,7 @@ function interleave({ heights, mottle, specks }: ReliefLayers): Float32Array {
   return tile;
 }
 
-export function texelAt(x: number, y: number): number {
+function texelAt(x: number, y: number): number {
   return (y & (TILE_TEXELS - 1)) * TILE_TEXELS + (x & (TILE_TEXELS - 1));
 }
 
