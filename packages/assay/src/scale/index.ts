@@ -27,7 +27,7 @@ export interface Scale {
   whiteBalanceGains: LinearRgb | null;
   /**
    * The size of a whole piece that lies on the same table as the card or reference. The commodity tells how such a
-   * piece lies and what is left out of its size; without one, that is judged from the outline.
+   * piece lies and whether it is curved; without one, that is judged from the outline.
    */
   measureMm(outline: Outline, measure: SizeMeasure, commodity?: CommodityId): number;
 }
@@ -62,7 +62,7 @@ async function cardScale(picture: Picture, { focalPx, centre }: Lens): Promise<S
   return {
     cardOutline: cornersOf({ x: 0, y: 0, width: CARD_WIDTH_MM, height: CARD_HEIGHT_MM }).map(card.toPicture),
     whiteBalanceGains: whiteBalanceGains(picture, card.toPicture),
-    measureMm: (outline, measure) => measurePiece(view, outline, measure),
+    measureMm: (outline, measure, commodity) => measurePiece(view, outline, measure, commodity),
   };
 }
 
@@ -74,6 +74,6 @@ function referenceScale({ x1, y1, x2, y2, mm }: ScaleReference, lens: Lens): Sca
   return {
     cardOutline: null,
     whiteBalanceGains: null,
-    measureMm: (outline, measure) => measurePiece(view, outline, measure),
+    measureMm: (outline, measure, commodity) => measurePiece(view, outline, measure, commodity),
   };
 }

@@ -1,5 +1,16 @@
+import type { CommodityId } from '../types.ts';
 import type { SizeMeasure } from './builds.ts';
-import { caliperWidths, mean, meanPoint, type Outline, type Point, resample } from './outline.ts';
+import {
+  around,
+  between,
+  caliperWidths,
+  distance,
+  mean,
+  meanPoint,
+  type Outline,
+  type Point,
+  resample,
+} from './outline.ts';
 
 /** The table in the camera's frame. */
 export interface View {
@@ -9,7 +20,18 @@ export interface View {
   distanceMm: number;
 }
 
-export function measurePiece(view: View, outline: Outline, measure: SizeMeasure): number {
+/** These stand on their blossom end, so their widest diameter is the outline's longest. The others lie on their side. */
+const UPRIGHT: readonly CommodityId[] = ['apple', 'garlic', 'onion', 'orange', 'tomato'];
+const CURVED: readonly CommodityId[] = ['banana', 'chilli'];
+/** An outline that is longer than this many widths shows a piece on its side, whatever it is. */
+const ROUND_ASPECT = 1.12;
+const MIDLINE_STEPS = 10;
+
+/**
+ * Redraws the outline as a camera aimed straight at the piece would see it, which undoes the stretch towards the edges
+ * of a photo. The piece's middle is taken to be half its width above the table, and that gives its distance.
+ */
+export function measurePiece(view: View, outline: Outline, measure: SizeMeasure, commodity?: CommodityId): number {
   const { focalPx, centre, normal, distanceMm } = view;
   const seen = resample(outline, 120).map(({ x, y }) => ({ x: (x - centre.x) / focalPx, y: (y - centre.y) / focalPx }));
   const middle = meanPoint(seen);
@@ -23,8 +45,31 @@ export function measurePiece(view: View, outline: Outline, measure: SizeMeasure)
     };
   });
   const widths = caliperWidths(facing);
-  const isRound = Math.max(...widths) < 1.12 * Math.min(...widths);
-  const sine = Math.sin(Math.atan((isRound ? mean(widths) : Math.min(...widths)) / 2));
+  const [narrowest, widest] = [Math.min(...widths), Math.max(...widths)];
+  const isRound = widest < ROUND_ASPECT * narrowest;
+  const isUpright = isRound && commodity !== undefined && UPRIGHT.includes(commodity);
+  const curve = commodity && CURVED.includes(commodity) ? followCurve(facing) : null;
+  const width = curve?.width ?? (isUpright ? widest : isRound && !commodity ? mean(widths) : narrowest);
+  const sine = Math.sin(Math.atan(width / 2));
   const rangeMm = distanceMm / ((normal[0] * middle.x + normal[1] * middle.y + normal[2]) / range + sine);
-  return rangeMm * (measure === 'diameter' ? 2 * sine : Math.max(...widths));
+  return rangeMm * (measure === 'diameter' ? 2 * sine : (curve?.length ?? widest));
+}
+
+/** Walks both sides of a slender outline from tip to tip, and measures the line half way between them. */
+function followCurve(outline: Outline): { length: number; width: number } {
+  const farthestFrom = (from: Point): number => {
+    const distances = outline.map((point) => distance(from, point));
+    return distances.indexOf(Math.max(...distances));
+  };
+  const start = farthestFrom(meanPoint(outline));
+  const ahead = (farthestFrom(outline[start]!) - start + outline.length) % outline.length;
+  const rungs = Array.from({ length: MIDLINE_STEPS + 1 }, (_, step) => {
+    const one = around(outline, start + Math.round((ahead * step) / MIDLINE_STEPS));
+    const other = around(outline, start - Math.round(((outline.length - ahead) * step) / MIDLINE_STEPS));
+    return { middle: between(one, other, 0.5), width: distance(one, other) };
+  });
+  return {
+    length: rungs.slice(1).reduce((sum, { middle }, step) => sum + distance(middle, rungs[step]!.middle), 0),
+    width: Math.max(...rungs.map(({ width }) => width)),
+  };
 }
