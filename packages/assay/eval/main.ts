@@ -4,11 +4,14 @@ import { evaluateInvariance } from './invariance.ts';
 import { evaluateCounting, evaluatePhotoChecks } from './recognition.ts';
 import { evaluateRendered } from './rendered.ts';
 import { Report } from './report.ts';
+import { evaluateCardSize, evaluateCoinSize } from './size.ts';
 import { evaluateSpeed } from './speed.ts';
 
 const PARTS: Record<string, (folder: string, report: Report) => Promise<void>> = {
   sources: evaluateUnseenSources,
   masks: evaluateRotMasks,
+  card: evaluateCardSize,
+  coin: evaluateCoinSize,
   counting: evaluateCounting,
   checks: evaluatePhotoChecks,
   invariance: evaluateInvariance,

@@ -53,6 +53,17 @@ describe('measuring', () => {
     expect(measured.defects[0]?.type).toBe('rot');
   });
 
+  test('one small piece beside the card is graded, and the card alone is not', async () => {
+    const { jpeg } = await renderScene({ commodity: 'garlic', seed: 7017, count: 1, distanceMm: 650, tiltDeg: 28 });
+    const empty = await scene({ commodity: 'garlic', seed: 8, count: 0 });
+
+    expect((await measure('garlic', [jpeg])).itemCount).toBe(1);
+    expect(await assayPhotos({ commodity: 'garlic', photos: [{ bytes: empty.jpeg }] })).toEqual({
+      usable: false,
+      problems: [{ photoIndex: 0, reason: 'no_produce' }],
+    });
+  });
+
   test('without a scale there are no millimetres', async () => {
     const { jpeg, truth } = await scene({ commodity: 'potato', seed: 3, card: false });
 

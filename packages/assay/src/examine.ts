@@ -36,17 +36,20 @@ export async function examinePhoto(
   const reason = await checkQuality(photo);
   if (reason) return { reason };
 
-  const isBulk = commodity === 'black_pepper';
-  const recognition = await recognisePhoto(networks, photo);
-  // Training had no black pepper, so there the search for a heap decides alone.
-  if (!isBulk && !(recognition.isProduce && recognition.isFamiliar)) return { reason: 'no_produce' };
-
   const reference = given.reference && moveReference(given.reference, upright, quarters);
   const scale = await findScale({
     ...photo,
     focalLength35Mm: given.focalLength35Mm ?? readFocalLength35Mm(upright.exif),
     reference,
   });
+
+  const isBulk = commodity === 'black_pepper';
+  const recognition = await recognisePhoto(networks, photo);
+  // The photo as a whole misleads in two cases, where the search for pieces decides alone: training had no black
+  // pepper, and the card outweighs one small piece beside it.
+  const mayHoldProduce = isBulk || scale?.cardOutline || (recognition.isProduce && recognition.isFamiliar);
+  if (!mayHoldProduce) return { reason: 'no_produce' };
+
   const survey = isBulk
     ? await surveyBulk(photo, scale)
     : await surveyPieces(networks, commodity, photo, scale, reference);
