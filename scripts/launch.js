@@ -5,9 +5,12 @@ import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const NODE_MAJOR = 24;
+const PARENT_CHECK_MS = 200;
 const root = fileURLToPath(new URL('..', import.meta.url));
 const prefix = join(root, '.tools', 'node');
 const fetchedNode = process.platform === 'win32' ? join(prefix, 'node.exe') : join(prefix, 'bin', 'node');
+
+if (process.env.npm_lifecycle_event) stopWithParent();
 
 if (Number.parseInt(process.versions.node, 10) >= NODE_MAJOR) {
   process.env.PATH = [join(root, 'node_modules', '.bin'), dirname(process.execPath), process.env.PATH].join(delimiter);
@@ -16,6 +19,16 @@ if (Number.parseInt(process.versions.node, 10) >= NODE_MAJOR) {
   if (!existsSync(fetchedNode)) fetchNode();
   const { runToEnd } = await import('./child.js');
   process.exit(await runToEnd(fetchedNode, process.argv.slice(1)));
+}
+
+/** npm passes a signal only to the shell that it started us in, which ends without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, PARENT_CHECK_MS).unref();
 }
 
 function fetchNode() {
