@@ -99,8 +99,8 @@ export const useMessages = defineMessages('lots', {
   replacePhotos: { en: 'Replace the photos', pt: 'Trocar as fotos' },
   declareTitle: { en: 'What size is this lot?', pt: 'Qual é o calibre deste lote?' },
   declareNote: {
-    en: 'The photos have no scale, so nothing was measured. Declare the class, as on a box, to reach the grades that need a size.',
-    pt: 'As fotos não têm escala, então nada foi medido. Declare o calibre, como na caixa, para alcançar as classes que exigem tamanho.',
+    en: 'No size could be measured in these photos. Declare the class, as on a box, to reach the grades that need a size.',
+    pt: 'Não foi possível medir o calibre nestas fotos. Declare o calibre, como na caixa, para alcançar as classes que exigem tamanho.',
   },
   declare: { en: 'Declare and grade again', pt: 'Declarar e reclassificar' },
   publish: { en: 'Publish', pt: 'Publicar' },

@@ -27,9 +27,10 @@ export interface Scale {
   whiteBalanceGains: LinearRgb | null;
   /**
    * The size of a whole piece that lies on the same table as the card or reference. The commodity tells how such a
-   * piece lies and whether it is curved; without one, that is judged from the outline.
+   * piece lies and whether it is curved; without one, that is judged from the outline. Null for a commodity that
+   * cannot be sized reliably.
    */
-  measureMm(outline: Outline, measure: SizeMeasure, commodity?: CommodityId): number;
+  measureMm(outline: Outline, measure: SizeMeasure, commodity?: CommodityId): number | null;
 }
 
 /** Two marks closer than this cannot have been placed well enough to measure by. */

@@ -3,8 +3,10 @@ import type { SizeMeasure } from './builds.ts';
 import {
   around,
   between,
+  caliperWidth,
   caliperWidths,
   distance,
+  longAxisOf,
   mean,
   meanPoint,
   type Outline,
@@ -23,6 +25,8 @@ export interface View {
 /** These stand on their blossom end, so their widest diameter is the outline's longest. The others lie on their side. */
 const UPRIGHT: readonly CommodityId[] = ['apple', 'garlic', 'onion', 'orange', 'tomato'];
 const CURVED: readonly CommodityId[] = ['banana', 'chilli'];
+/** One root is often found as several pieces, and their sizes would pass for the lot's. */
+const NOT_SIZED: readonly CommodityId[] = ['ginger'];
 /** An outline that is longer than this many widths shows a piece on its side, whatever it is. */
 const ROUND_ASPECT = 1.12;
 const MIDLINE_STEPS = 10;
@@ -31,7 +35,13 @@ const MIDLINE_STEPS = 10;
  * Redraws the outline as a camera aimed straight at the piece would see it, which undoes the stretch towards the edges
  * of a photo. The piece's middle is taken to be half its width above the table, and that gives its distance.
  */
-export function measurePiece(view: View, outline: Outline, measure: SizeMeasure, commodity?: CommodityId): number {
+export function measurePiece(
+  view: View,
+  outline: Outline,
+  measure: SizeMeasure,
+  commodity?: CommodityId,
+): number | null {
+  if (commodity && NOT_SIZED.includes(commodity)) return null;
   const { focalPx, centre, normal, distanceMm } = view;
   const seen = resample(outline, 120).map(({ x, y }) => ({ x: (x - centre.x) / focalPx, y: (y - centre.y) / focalPx }));
   const middle = meanPoint(seen);
@@ -52,7 +62,8 @@ export function measurePiece(view: View, outline: Outline, measure: SizeMeasure,
   const width = curve?.width ?? (isUpright ? widest : isRound && !commodity ? mean(widths) : narrowest);
   const sine = Math.sin(Math.atan(width / 2));
   const rangeMm = distanceMm / ((normal[0] * middle.x + normal[1] * middle.y + normal[2]) / range + sine);
-  return rangeMm * (measure === 'diameter' ? 2 * sine : (curve?.length ?? widest));
+  // The widest span of a blocky piece is its diagonal, so its length is taken along its axis.
+  return rangeMm * (measure === 'diameter' ? 2 * sine : (curve?.length ?? caliperWidth(facing, longAxisOf(facing))));
 }
 
 /** Walks both sides of a slender outline from tip to tip, and measures the line half way between them. */

@@ -88,6 +88,13 @@ export function caliperWidth(points: readonly Point[], angle: number): number {
   return Math.max(...distances) - Math.min(...distances);
 }
 
+/** The direction in which evenly spaced points spread most, in radians from x. */
+export function longAxisOf(points: readonly Point[]): number {
+  const middle = meanPoint(points);
+  const offsets = points.map(({ x, y }) => ({ x: x - middle.x, y: y - middle.y }));
+  return Math.atan2(2 * mean(offsets.map(({ x, y }) => x * y)), mean(offsets.map(({ x, y }) => x * x - y * y))) / 2;
+}
+
 const CALIPER_DIRECTIONS = 60;
 
 export function caliperWidths(points: readonly Point[]): number[] {

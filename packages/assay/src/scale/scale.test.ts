@@ -25,3 +25,18 @@ test('a marked reference sizes a ball for its height, and without one there is n
   });
   expect(scale!.measureMm(outline, 'diameter', 'orange')).toBeCloseTo(70, 1);
 });
+
+test('a blocky piece is as long as its axis, not its diagonal, and ginger is not sized', async () => {
+  // Through a very long lens a piece's height hardly matters, and a pixel is a millimetre.
+  const photo = { pixels: Buffer.alloc(800 * 600 * 3), width: 800, height: 600, focalLength35Mm: 43_270 };
+  const scale = await findScale({ ...photo, reference: { x1: 0, y1: 0, x2: 50, y2: 0, mm: 50 } });
+  const [cosine, sine] = [Math.cos(0.5), Math.sin(0.5)];
+  const block = [
+    [-55, -35],
+    [55, -35],
+    [55, 35],
+    [-55, 35],
+  ].map(([x, y]) => ({ x: 400 + x * cosine - y * sine, y: 300 + x * sine + y * cosine }));
+  expect(scale!.measureMm(block, 'length', 'bell_pepper')).toBeCloseTo(110, 0);
+  expect(scale!.measureMm(block, 'length', 'ginger')).toBeNull();
+});
