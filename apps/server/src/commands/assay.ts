@@ -37,6 +37,8 @@ export async function assay(paths: string[], flags: AssayFlags): Promise<void> {
     );
   }
 
+  // The HEIC decoder reports a damaged file through the console, which must not break the lines that scripts read.
+  console.log = console.error;
   const markedNames = new Set<string>();
   for (const group of flags.each ? paths.map((path) => [path]) : [paths]) {
     const photos = await Promise.all(group.map(async (path) => ({ bytes: await readPhoto(path), reference })));
