@@ -47,11 +47,8 @@ export async function assay(paths: string[], flags: AssayFlags): Promise<void> {
       await saveMarked(flags.out, group, outcome.markedPhotos, markedNames);
 
     const verdict = judge(outcome, group, STARTER_CATALOGUE[commodity].grades, flags.declaredSize ?? null);
-    console.log(
-      flags.json
-        ? JSON.stringify(verdict)
-        : `${flags.each && verdict.usable ? `${group[0]}: ` : ''}${describe(verdict)}`,
-    );
+    const name = flags.each && verdict.usable ? `${group[0]}: ` : '';
+    process.stdout.write(`${flags.json ? JSON.stringify(verdict) : name + describe(verdict)}\n`);
   }
 }
 
