@@ -38,7 +38,8 @@ export function MarketScreen(): ReactNode {
   const isWide = useIsWide();
   const isOperator = useUser().roles.includes('operator');
   const filter = useMarketFilter();
-  const q = useDebounced(filter.q?.trim() || undefined);
+  const words = filter.q?.trim() || undefined;
+  const q = useDebounced(words);
   const lots = usePages(lotsApi.browse, { query: { ...filter, q } });
   // The socket moves the lots on screen, but it does not announce new ones.
   useFocusEffect(useCallback(() => refreshIfStale(lotsApi.browse), []));
@@ -93,7 +94,7 @@ export function MarketScreen(): ReactNode {
             </PageTitle>
           )}
           <MarketFilters />
-          {isFiltered && !isOperator && <SaveSearchChip filter={{ ...filter, q }} />}
+          {isFiltered && !isOperator && <SaveSearchChip filter={{ ...filter, q: words }} />}
           <KycReminder />
         </>
       }
