@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -34,12 +33,11 @@ export async function buildHttp(
 
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
-  await protectPages(app, exchange);
   await describeApi(app);
 
   app.addHook('onRequest', async (request, reply) => {
     if (!/^\/(api|media)\b/.test(request.url)) return undefined;
-    reply.header('cache-control', 'no-store');
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
     return isReady() ? undefined : sendProblem(reply, refuse('starting'));
   });
 
@@ -48,7 +46,7 @@ export async function buildHttp(
   router.handle(exchangeApi.health, async () => ({ status: 'ready' as const }));
   router.handle(exchangeApi.describe, async () => ({ mode, feeBasisPoints, now: exchange.clock.now().toISOString() }));
   for (const feature of features) feature.routes?.(router, exchange);
-  await serveWebApp(app);
+  await serveWebApp(app, exchange.settings);
   return app;
 }
 
@@ -58,22 +56,6 @@ function acceptEmptyJson(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parse(request, body, done),
   );
-}
-
-async function protectPages(app: FastifyInstance, { settings }: Exchange): Promise<void> {
-  const isHttps = settings.mode === 'production';
-  const ownOrMade = ["'self'", 'blob:', 'data:'];
-  await app.register(helmet, {
-    strictTransportSecurity: isHttps,
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ownOrMade,
-        mediaSrc: ownOrMade,
-        connectSrc: ownOrMade,
-        upgradeInsecureRequests: isHttps ? [] : null,
-      },
-    },
-  });
 }
 
 async function describeApi(app: FastifyInstance): Promise<void> {

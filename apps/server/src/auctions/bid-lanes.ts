@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { type BidReceipt, type Refusal, refuse } from '@horti/core';
 import { type Exchange, type Intent, onceEach } from '../platform/index.ts';
 import { type BidOrder, placeBids } from './place-bids.ts';
@@ -37,6 +38,8 @@ export class BidLanes {
 
   async #drain(lane: number, queue: WaitingBid[]): Promise<void> {
     this.#waiting.set(lane, queue);
+    // Bids come in bunches, and the first must not take a commit to itself.
+    await setImmediate();
     while (queue.length > 0) await this.#commit(queue.splice(0, MAX_BATCH));
     this.#waiting.delete(lane);
   }
